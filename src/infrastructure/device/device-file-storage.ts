@@ -1,0 +1,55 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import type { FileStorage, StorageDirectory, StoredFile } from '../services/file-storage';
+import { getDataDirectory } from './data-directory';
+
+const PICKER_CACHE_DIRECTORIES = ['ImagePicker', 'DocumentPicker'];
+
+function getDirectory(name: StorageDirectory): Directory {
+  const directory = new Directory(getDataDirectory(), name);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function getFile({ directory, name }: StoredFile): File {
+  return new File(getDirectory(directory), name);
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFileStorage: FileStorage = {
+  getUri: (file) => getFile(file).uri,
+  async getFileInfo(storedFile) {
+    const file = getFile(storedFile);
+    return file.exists ? { sizeBytes: file.size, modifiedAt: file.lastModified ?? 0 } : null;
+  },
+  listFiles: async (directory) =>
+    getDirectory(directory)
+      .list()
+      .map(({ name }) => ({ directory, name })),
+  async openReader(file) {
+    const handle = getFile(file).open(FileMode.ReadOnly);
+    return { read: async (byteCount) => handle.readBytes(byteCount), close: () => handle.close() };
+  },
+  async openWriter(storedFile) {
+    const file = getFile(storedFile);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return { write: async (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+  },
+  moveFile: (source, target) => getFile(source).move(getFile(target), { overwrite: true }),
+  deleteFile: async (file) => deleteIfExists(getFile(file)),
+  copyPickedFile: (uri, target) => new File(uri).copy(getFile(target), { overwrite: true }),
+  async releasePickedFile(uri) {
+    // A content:// URI on Android is the user's original.
+    if (uri.startsWith('file://')) deleteIfExists(new File(uri));
+  },
+  async clearCaches() {
+    for (const name of PICKER_CACHE_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+  getAvailableByteCount: () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,46 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { PickResult, Pickers } from '../services/pickers';
+
+function toPickResult({ assets }: ImagePicker.ImagePickerResult): PickResult {
+  if (!assets) return { status: 'cancelled' };
+  const files = assets.map(({ uri, fileName, fileSize }) => ({
+    uri,
+    name: fileName ?? 'Photo',
+    sizeBytes: fileSize ?? null,
+  }));
+  return { status: 'picked', files };
+}
+
+export const devicePickers: Pickers = {
+  async takePhoto() {
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+    return toPickResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+  },
+  // The system photo picker needs no permission.
+  pickPhotos: async (maxCount) =>
+    toPickResult(
+      await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: ['images'],
+        allowsMultipleSelection: true,
+        selectionLimit: maxCount,
+        preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      }),
+    ),
+  async pickFiles({ mimeTypes, allowsMultiple }) {
+    // With copyToCacheDirectory, Android copies the whole file on the UI thread before its size can be checked.
+    const { assets } = await getDocumentAsync({
+      type: [...mimeTypes],
+      multiple: allowsMultiple,
+      copyToCacheDirectory: false,
+    });
+    if (!assets) return { status: 'cancelled' };
+    return { status: 'picked', files: assets.map(({ uri, name, size }) => ({ uri, name, sizeBytes: size ?? null })) };
+  },
+  async getPendingPhotos() {
+    const pendingResult = await ImagePicker.getPendingResultAsync();
+    const result = pendingResult && 'assets' in pendingResult ? toPickResult(pendingResult) : null;
+    return result?.status === 'picked' ? result.files : [];
+  },
+};
