@@ -1,0 +1,49 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '../components/text';
+import { PAGE_GUTTER, TRANSITION_DURATION_MS, radius, spacing } from '../theme/metrics';
+import { createStyleHook } from '../theme/theme';
+
+const TOAST_DURATION_MS = 2400;
+/** Keeps the toast above the tab bar. */
+const BOTTOM_OFFSET = 76;
+
+interface ToastProps {
+  message: string;
+  onExpire: () => void;
+}
+
+export function Toast({ message, onExpire }: ToastProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onExpire, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, onExpire]);
+
+  return (
+    <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View entering={FadeInDown.duration(TRANSITION_DURATION_MS)} style={styles.pill}>
+        <Text color="background" align="center">
+          {message}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frame: { position: 'absolute', left: PAGE_GUTTER, right: PAGE_GUTTER, alignItems: 'center', pointerEvents: 'none' },
+  pill: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 10,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+}));
