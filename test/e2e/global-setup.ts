@@ -1,0 +1,5 @@
+import { buildPreview } from '../../dev/automation/build-preview';
+
+export default function setUpPreview() {
+  buildPreview();
+}
