@@ -1,6 +1,10 @@
-import type { Coordinates, LocationProvider } from '../../src/infrastructure/services/location-provider';
+import type { Coordinates } from '../../src/domain/location/coordinates';
+import type { LocationProvider } from '../../src/infrastructure/services/location-provider';
 
-export const LOCATION_OUTCOMES = ['found', 'open-sea', 'denied', 'error', 'timeout'] as const;
+export const LOCATION_OUTCOMES = ['found', 'slow', 'open-sea', 'denied', 'error', 'timeout'] as const;
+
+/** The delay of the `slow` outcome, which is within the app's timeout. */
+export const SLOW_LOCATION_DELAY_MS = 5000;
 
 export class FakeLocationProvider implements LocationProvider {
   outcome: (typeof LOCATION_OUTCOMES)[number] = 'found';
@@ -16,6 +20,7 @@ export class FakeLocationProvider implements LocationProvider {
   async getCoordinates(): Promise<Coordinates> {
     if (this.outcome === 'error') throw new Error('location services are unavailable');
     if (this.outcome === 'timeout') return new Promise(() => undefined);
+    if (this.outcome === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_LOCATION_DELAY_MS));
     return this.outcome === 'open-sea' ? { latitude: 30, longitude: -45 } : this.coordinates;
   }
 }

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
+import type { Coordinates } from '../../domain/location/coordinates';
 
 export interface LocationProvider {
   /** Requests foreground permission and resolves to true when it is granted. */
