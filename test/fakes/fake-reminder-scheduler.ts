@@ -13,12 +13,16 @@ export interface FakeNotification {
 
 /** Keeps notifications in memory. One fires when the clock reaches its `fireAt`. */
 export class FakeReminderScheduler implements ReminderScheduler {
+  pausesUnusedApps = false;
   permissionStatus: NotificationPermissionStatus = 'undetermined';
   /** The user's answer to the permission prompt. */
   promptAnswer: NotificationPermissionStatus = 'granted';
+  /** Makes `schedule` reject. */
+  isFailing = false;
   private readonly scheduled = new Map<string, FakeNotification>();
   private fired: FakeNotification[] = [];
   private readonly tapListeners = new Set<(id: string) => void>();
+  private launchTapId: string | null = null;
 
   constructor(private readonly clock: Clock) {}
 
@@ -32,12 +36,15 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return this.fired;
   }
 
+  /** Without a subscriber the tap is kept for the next one, like a tap that launches the app. */
   tapNotification(id: string): void {
+    if (this.tapListeners.size === 0) this.launchTapId = id;
     for (const listener of this.tapListeners) listener(id);
   }
 
   async schedule(id: string, fireAt: number, title: string, body: string): Promise<'scheduled' | 'off'> {
     if (this.permissionStatus !== 'granted') return 'off';
+    if (this.isFailing) throw new Error(`Failed to schedule notification ${id}`);
     this.fireDueNotifications();
     this.scheduled.set(id, { id, fireAt, title, body });
     return 'scheduled';
@@ -53,6 +60,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
     this.scheduled.clear();
   }
 
+  async getScheduledIds(): Promise<string[]> {
+    return this.getScheduled().map(({ id }) => id);
+  }
+
   async getPermissionStatus(): Promise<NotificationPermissionStatus> {
     return this.permissionStatus;
   }
@@ -64,6 +75,8 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   subscribeToTaps(listener: (id: string) => void): () => void {
     this.tapListeners.add(listener);
+    if (this.launchTapId !== null) listener(this.launchTapId);
+    this.launchTapId = null;
     return () => this.tapListeners.delete(listener);
   }
 

@@ -1,0 +1,35 @@
+import type { CountryCode } from '../countries/countries';
+import type { CalendarDate } from '../dates/calendar-date';
+
+interface PlannedReminderBase {
+  id: string;
+  sourceId: string;
+  date: CalendarDate;
+}
+
+export interface DocumentReminder extends PlannedReminderBase {
+  sourceType: 'document';
+  documentTitle: string;
+  offsetDays: number;
+}
+
+export interface RuleReminder extends PlannedReminderBase {
+  sourceType: 'rule';
+  ruleTitle: string;
+  status: 'amber' | 'red';
+  /** The counter on `date`. Negative when the limit is exceeded. */
+  remainingDayCount: number;
+  /** The country of the stay that a reminder scheduled ahead assumes. Null for an immediate alert. */
+  countryCode: CountryCode | null;
+}
+
+export type PlannedReminder = DocumentReminder | RuleReminder;
+
+export interface ReminderPlan {
+  /** The reminders that fire at `REMINDER_HOUR` on their date, earliest first. */
+  upcoming: readonly PlannedReminder[];
+  /** One reminder, to deliver now, for each rule whose status is worse than the user has been told. */
+  alerts: readonly RuleReminder[];
+  /** The `lastNotifiedState` of each enabled rule before `alerts` are delivered. */
+  notifiedStates: ReadonlyMap<string, string | null>;
+}
