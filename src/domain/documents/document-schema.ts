@@ -1,15 +1,24 @@
 import { z } from 'zod';
 
+import { type CalendarDate, MAX_FUTURE_YEAR_COUNT, getMaxDate } from '../dates/calendar-date';
 import { MAX_TITLE_LENGTH } from '../text/text-limits';
 import {
+  type FieldErrors,
   calendarDateSchema,
   countryCodeSchema,
+  getFieldErrors,
   idSchema,
   notesSchema,
   timestampSchema,
 } from '../validation/field-schemas';
 import { ATTACHMENT_MIME_TYPES, type Attachment, MAX_ATTACHMENT_SIZE_BYTES } from './attachment';
-import { DOCUMENT_KINDS, type TravelDocument } from './document';
+import {
+  DOCUMENT_KINDS,
+  type DocumentFields,
+  MAX_REMINDER_OFFSET_COUNT,
+  MAX_REMINDER_OFFSET_DAYS,
+  type TravelDocument,
+} from './document';
 
 const documentFieldsSchema = z
   .object({
@@ -22,7 +31,9 @@ const documentFieldsSchema = z
     number: z.string().max(MAX_TITLE_LENGTH, `A number can be up to ${MAX_TITLE_LENGTH} characters.`),
     issueDate: calendarDateSchema.nullable(),
     expiryDate: calendarDateSchema.nullable(),
-    reminderOffsetsDays: z.array(z.int().min(0).max(3650)).max(20),
+    reminderOffsetsDays: z
+      .array(z.int().min(0).max(MAX_REMINDER_OFFSET_DAYS))
+      .max(MAX_REMINDER_OFFSET_COUNT, `A document can have up to ${MAX_REMINDER_OFFSET_COUNT} reminders.`),
     notes: notesSchema,
   })
   .refine(({ issueDate, expiryDate }) => issueDate === null || expiryDate === null || issueDate <= expiryDate, {
@@ -44,3 +55,14 @@ export const attachmentSchema: z.ZodType<Attachment> = z.object({
   sizeBytes: z.int().min(1).max(MAX_ATTACHMENT_SIZE_BYTES),
   createdAt: timestampSchema,
 });
+
+export function validateDocument(fields: DocumentFields, today: CalendarDate): FieldErrors<DocumentFields> {
+  const errors = getFieldErrors(documentFieldsSchema, fields);
+  for (const name of ['issueDate', 'expiryDate'] as const) {
+    const date = fields[name];
+    if (date !== null && date > getMaxDate(today)) {
+      errors[name] ??= `This date is more than ${MAX_FUTURE_YEAR_COUNT} years from today.`;
+    }
+  }
+  return errors;
+}

@@ -1,6 +1,6 @@
 import { type CalendarDate, fromDayNumber, toDayNumber } from '../dates/calendar-date';
 import type { WallClockTime } from '../dates/time-zone';
-import type { DocumentFields } from './document';
+import { type DocumentFields, MAX_REMINDER_OFFSET_DAYS } from './document';
 
 /** The local hour at which a reminder fires. */
 export const REMINDER_HOUR = 9;
@@ -31,4 +31,9 @@ export function normalizeOffsets(offsetsDays: readonly number[]): number[] {
 /** A reminder dated today is upcoming only before `REMINDER_HOUR`. */
 export function isReminderUpcoming(date: CalendarDate, now: Pick<WallClockTime, 'date' | 'hour'>): boolean {
   return date > now.date || (date === now.date && now.hour < REMINDER_HOUR);
+}
+
+/** Returns null unless `text` is an integer from 0 to `MAX_REMINDER_OFFSET_DAYS`. */
+export function parseOffsetDays(text: string): number | null {
+  return /^\d+$/.test(text.trim()) && Number(text) <= MAX_REMINDER_OFFSET_DAYS ? Number(text) : null;
 }

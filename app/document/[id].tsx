@@ -1,0 +1,1 @@
+export { DocumentEditorScreen as default } from '../../src/features/documents/document-editor-screen';
