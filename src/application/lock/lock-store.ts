@@ -1,0 +1,33 @@
+import { createStore, useStore } from 'zustand';
+
+import { defineSingleton, useApplication } from '../application';
+import { useJournal } from '../journal-store';
+
+interface LockState {
+  /** False at launch, so an enabled lock is closed from the first frame. */
+  isAuthenticated: boolean;
+  isAppActive: boolean;
+  /** True until the automatic biometric prompt has been shown for the current lock. */
+  isBiometricPromptDue: boolean;
+}
+
+export const getLockStore = defineSingleton(({ services }) =>
+  createStore<LockState>(() => ({
+    isAuthenticated: false,
+    isAppActive: services.appLifecycle.getState() === 'active',
+    isBiometricPromptDue: true,
+  })),
+);
+
+export function useLockState<Value>(selector: (state: LockState) => Value): Value {
+  return useStore(getLockStore(useApplication()), selector);
+}
+
+export function useIsLockEnabled(): boolean {
+  return useJournal((journal) => journal.settings.lockEnabled);
+}
+
+export function useIsLocked(): boolean {
+  const isAuthenticated = useLockState((state) => state.isAuthenticated);
+  return useIsLockEnabled() && !isAuthenticated;
+}

@@ -1,0 +1,54 @@
+import { hasBackgroundTimeoutExpired } from '../../domain/lock/background-timeout';
+import type { LifecycleState } from '../../infrastructure/services/app-lifecycle';
+import type { Application } from '../application';
+import { getJournal } from '../journal-store';
+import { getSystemUiStore } from '../system-ui';
+import { getLockStore } from './lock-store';
+import { cancelPinConfirmation } from './pin-confirmation';
+
+interface BackgroundStart {
+  timestamp: number;
+  monotonicMs: number;
+  isCausedBySystemUi: boolean;
+}
+
+/** Locks the app once it has been in the background for the timeout. Returns a function that stops it. */
+export function watchAppLifecycle(application: Application): () => void {
+  const { appLifecycle, clock } = application.services;
+  const store = getLockStore(application);
+  let backgroundStart: BackgroundStart | null = null;
+
+  function lockIfExpired({ timestamp, monotonicMs, isCausedBySystemUi }: BackgroundStart): void {
+    const interval = {
+      wallClockMs: clock.getTimestamp() - timestamp,
+      monotonicMs: clock.getMonotonicMs() - monotonicMs,
+      isCausedBySystemUi,
+    };
+    if (hasBackgroundTimeoutExpired(interval, getJournal(application).settings.lockTimeoutSec)) {
+      store.setState({ isAuthenticated: false, isBiometricPromptDue: true });
+      cancelPinConfirmation(application);
+    }
+  }
+
+  function handleStateChange(state: LifecycleState): void {
+    if (state === 'background') {
+      // The cause is sampled on leaving, because a picker's promise can settle before or after `active`.
+      backgroundStart ??= {
+        timestamp: clock.getTimestamp(),
+        monotonicMs: clock.getMonotonicMs(),
+        isCausedBySystemUi:
+          appLifecycle.systemUiCausesBackground && getSystemUiStore(application).getState().openCount > 0,
+      };
+    }
+    // The order of these updates keeps the content covered throughout.
+    if (state !== 'active') store.setState({ isAppActive: false });
+    if (backgroundStart) lockIfExpired(backgroundStart);
+    if (state === 'active') {
+      backgroundStart = null;
+      store.setState({ isAppActive: true });
+    }
+  }
+
+  handleStateChange(appLifecycle.getState());
+  return appLifecycle.subscribe(handleStateChange);
+}

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { useApplication } from '../../application/application';
+import { checkBiometricEnrollment } from '../../application/lock/biometrics';
+import { useLockState } from '../../application/lock/lock-store';
+
+/** Checks again on each return to the app, because enrolment changes in the system settings. */
+export function useBiometricEnrollment(): boolean {
+  const application = useApplication();
+  const isAppActive = useLockState((state) => state.isAppActive);
+  const [isEnrolled, setIsEnrolled] = useState(false);
+
+  useEffect(() => {
+    if (isAppActive) void checkBiometricEnrollment(application).then(setIsEnrolled);
+  }, [application, isAppActive]);
+
+  return isEnrolled;
+}
