@@ -6,6 +6,7 @@ import { IncompleteEraseError, deleteStoredData } from './erase/delete-stored-da
 import { hasEraseRequest } from './erase/erase-request';
 import { getJournal, loadJournal } from './journal-store';
 import { discardPin } from './lock/configure-lock';
+import { runWithRemindersPaused } from './reminders/reminder-reconciler';
 import { removeStaleFiles } from './remove-stale-files';
 
 export type LaunchStatus = 'loading' | 'ready' | 'newer-database' | 'failed' | 'erasing' | 'erase-failed';
@@ -23,7 +24,9 @@ export function useLaunchStatus(): LaunchStatus {
 export async function launchApplication(application: Application): Promise<LaunchStatus> {
   const store = getLaunchStore(application);
   try {
-    if (await hasEraseRequest(application)) await deleteStoredData(application);
+    if (await hasEraseRequest(application)) {
+      await runWithRemindersPaused(application, () => deleteStoredData(application));
+    }
     await application.database.open();
     await loadJournal(application);
     // This is the last step of an erase. It also removes a PIN that the iOS keychain kept across a reinstall.

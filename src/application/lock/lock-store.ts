@@ -6,15 +6,13 @@ import { useJournal } from '../journal-store';
 interface LockState {
   /** False at launch, so an enabled lock is closed from the first frame. */
   isAuthenticated: boolean;
-  isAppActive: boolean;
   /** True until the automatic biometric prompt has been shown for the current lock. */
   isBiometricPromptDue: boolean;
 }
 
-export const getLockStore = defineSingleton(({ services }) =>
+export const getLockStore = defineSingleton(() =>
   createStore<LockState>(() => ({
     isAuthenticated: false,
-    isAppActive: services.appLifecycle.getState() === 'active',
     isBiometricPromptDue: true,
   })),
 );

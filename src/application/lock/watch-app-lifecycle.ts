@@ -40,13 +40,8 @@ export function watchAppLifecycle(application: Application): () => void {
           appLifecycle.systemUiCausesBackground && getSystemUiStore(application).getState().openCount > 0,
       };
     }
-    // The order of these updates keeps the content covered throughout.
-    if (state !== 'active') store.setState({ isAppActive: false });
     if (backgroundStart) lockIfExpired(backgroundStart);
-    if (state === 'active') {
-      backgroundStart = null;
-      store.setState({ isAppActive: true });
-    }
+    if (state === 'active') backgroundStart = null;
   }
 
   handleStateChange(appLifecycle.getState());

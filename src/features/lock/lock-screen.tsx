@@ -6,6 +6,7 @@ import { useJournal } from '../../application/journal-store';
 import { useLockState } from '../../application/lock/lock-store';
 import { usePinState } from '../../application/lock/pin-store';
 import { unlockWithBiometrics, unlockWithPin } from '../../application/lock/unlock';
+import { useIsAppActive } from '../../application/use-is-app-active';
 import { Button } from '../../shared/components/button';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
@@ -21,7 +22,8 @@ export function LockScreen(): ReactElement {
   const { showDialog } = useFeedback();
   const { status, remainingLockoutMs } = usePinState();
   const isBiometricEnabled = useJournal((journal) => journal.settings.biometricEnabled);
-  const isPromptDue = useLockState((state) => state.isBiometricPromptDue && state.isAppActive);
+  const isPromptDue = useLockState((state) => state.isBiometricPromptDue);
+  const isAppActive = useIsAppActive();
   const isEnrolled = useBiometricEnrollment();
   const [isEraseDialogOpen, setIsEraseDialogOpen] = useState(false);
   const areBiometricsOffered = isBiometricEnabled && isEnrolled && status === 'ready';
@@ -30,8 +32,8 @@ export function LockScreen(): ReactElement {
   useBackButton(() => BackHandler.exitApp());
 
   useEffect(() => {
-    if (areBiometricsOffered && isPromptDue) void unlockWithBiometrics(application);
-  }, [application, areBiometricsOffered, isPromptDue]);
+    if (areBiometricsOffered && isPromptDue && isAppActive) void unlockWithBiometrics(application);
+  }, [application, areBiometricsOffered, isPromptDue, isAppActive]);
 
   // A covered text field must not keep or take the keyboard.
   useEffect(() => {

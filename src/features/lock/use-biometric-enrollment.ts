@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { useApplication } from '../../application/application';
 import { checkBiometricEnrollment } from '../../application/lock/biometrics';
-import { useLockState } from '../../application/lock/lock-store';
+import { useIsAppActive } from '../../application/use-is-app-active';
 
 /** Checks again on each return to the app, because enrolment changes in the system settings. */
 export function useBiometricEnrollment(): boolean {
   const application = useApplication();
-  const isAppActive = useLockState((state) => state.isAppActive);
+  const isAppActive = useIsAppActive();
   const [isEnrolled, setIsEnrolled] = useState(false);
 
   useEffect(() => {

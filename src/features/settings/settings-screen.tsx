@@ -7,7 +7,9 @@ import { ListRow } from '../../shared/components/list-row';
 import { Section } from '../../shared/components/section';
 import { Text } from '../../shared/components/text';
 import { StackScreen } from '../../shared/layout/stack-screen';
+import { ExportBackupRow, ImportBackupRow } from '../backup/backup-rows';
 import { EraseDialog } from '../erase/erase-dialog';
+import { NotificationSettingsCard } from '../reminders/notification-settings-card';
 import { LockSettingsCard } from './lock-settings-card';
 
 export function SettingsScreen(): ReactElement {
@@ -17,8 +19,13 @@ export function SettingsScreen(): ReactElement {
       <Section title="App lock" variant="label">
         <LockSettingsCard />
       </Section>
+      <Section title="Reminders" variant="label">
+        <NotificationSettingsCard />
+      </Section>
       <Section title="Your data" variant="label">
         <ListCard>
+          <ExportBackupRow />
+          <ImportBackupRow />
           <ListRow
             icon="table"
             title="Import stays"
