@@ -4,6 +4,7 @@ import { type Application, defineSingleton } from '../application';
 import { getJournalStore } from '../journal-store';
 import { getTodayStore } from '../today-store';
 import { type ReconcilerState, reconcileReminders } from './reconcile-reminders';
+import { getReminderStore } from './reminder-store';
 
 // Two frames, so that the render caused by a save is on screen first.
 const RECONCILIATION_DELAY_MS = 32;
@@ -48,6 +49,8 @@ export function watchReminders(application: Application): () => void {
     for (const unsubscribe of unsubscribers) unsubscribe();
     clearTimeout(watcher.timer);
     slot.watcher = undefined;
+    // The plan contains document titles, which must not outlive an erase.
+    getReminderStore(application).setState({ permissionStatus: null, plan: null });
   };
 }
 
