@@ -1,6 +1,8 @@
 import type { CountryCode } from '../countries/countries';
 
 export const DEFAULT_WARN_AT_DAYS = 10;
+/** The upper bound of `maxDayCount` and `windowDayCount`: ten years. */
+export const MAX_LIMIT_DAY_COUNT = 3650;
 
 export type DayLimitPeriod =
   | { kind: 'per_visit' }

@@ -1,0 +1,178 @@
+import { type CalendarDate, addDays, toDayNumber } from '../../dates/calendar-date';
+import { formatDate, formatDayMonth, formatShortDate } from '../../dates/format-date';
+import type { Stay } from '../../stays/stay';
+import { formatCount, formatNumber, pluralize } from '../../text/format-quantity';
+import { type DayLimit, getUncountedDayCount } from '../counting/day-limit';
+import { forecastStays } from '../counting/forecast';
+import { type LimitCount, countLimit } from '../counting/limit-count';
+import { findOverstays } from '../counting/overstays';
+import { type RuleStatus, getRuleStatus, getWarningThreshold } from '../rule-status';
+import type { CounterFact, EvaluationDates, RuleCounter } from '../rule-template';
+import {
+  type Presence,
+  describeEntry,
+  describeOverstay,
+  describeProtectedStay,
+  describeReferenceDay,
+  formatDaysLeft,
+  getOutlook,
+  getPresence,
+  lowercaseFirst,
+} from './counter-wording';
+
+export const GOES_OVER_PHRASE = 'goes over the limit';
+
+const STATUS_LABELS: Record<RuleStatus, string> = { green: 'On track', amber: 'Near limit', red: 'At limit' };
+const RETURN_SEARCH_MARGIN_DAY_COUNT = 2 * 366;
+
+interface DaysLeftRule {
+  title: string;
+  limit: DayLimit;
+  warnAtDays: number;
+  /** True when leaving resets the count, so that no return date is calculated. */
+  isPerVisit: boolean;
+}
+
+interface CounterContext extends DaysLeftRule, Required<EvaluationDates> {
+  stays: readonly Stay[];
+  count: LimitCount;
+  presence: Presence;
+}
+
+type CounterWording = Pick<RuleCounter, 'summary' | 'advice' | 'headline' | 'facts'>;
+
+/** Evaluates the counter of any rule that is expressed as days left out of a fixed maximum. */
+export function evaluateDaysLeftCounter(
+  rule: DaysLeftRule,
+  stays: readonly Stay[],
+  { today, referenceDate = today }: EvaluationDates,
+): RuleCounter {
+  const { limit } = rule;
+  const count = countLimit(limit, stays, referenceDate);
+  const context = { ...rule, stays, today, referenceDate, count, presence: getPresence(limit, stays, referenceDate) };
+  const { remainingDayCount } = count;
+  const status = getRuleStatus(remainingDayCount, getWarningThreshold(rule.warnAtDays, limit.maxDayCount));
+  const outlook = getOutlook(limit, stays, context);
+  const protection = remainingDayCount < 0 ? null : outlook.protection;
+
+  let wording: CounterWording;
+  if (remainingDayCount < 0) wording = wordOverstay(context);
+  else if (protection) wording = wordProtectedStay(context, protection.lastAllowedDate);
+  else wording = wordDaysLeft(context);
+
+  return {
+    ...wording,
+    status,
+    remainingDayCount,
+    limitDate: count.limitDate,
+    label: rule.title,
+    statusLabel: remainingDayCount < 0 ? 'Over limit' : STATUS_LABELS[status],
+    progress: { usedDayCount: count.usedDayCount, maxDayCount: limit.maxDayCount },
+    notes: protection ? [describeProtectedStay(protection.stay, today)] : [],
+    warning: outlook.nextOverstay && describeOverstay(outlook.nextOverstay, GOES_OVER_PHRASE, today),
+  };
+}
+
+function wordDaysLeft(context: CounterContext): CounterWording {
+  const { count, presence, today } = context;
+  const { remainingDayCount, lastAllowedDate } = count;
+  const summary = formatDaysLeft(remainingDayCount);
+  const headline =
+    remainingDayCount > 0
+      ? { value: formatNumber(remainingDayCount), suffix: `${pluralize(remainingDayCount, 'day')} left` }
+      : { value: summary };
+  if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
+    return { summary, headline, ...wordReturn(context) };
+  }
+
+  const stayUntil = `stay until ${formatShortDate(lastAllowedDate, today)}`;
+  const limitDateText = formatDate(addDays(lastAllowedDate, 1));
+  if (presence === 'inside') {
+    const facts = [
+      { label: 'Last day you can stay', value: formatDate(lastAllowedDate) },
+      { label: 'Over the limit from', value: limitDateText },
+    ];
+    return { summary, headline, advice: stayUntil, facts };
+  }
+  const entry = describeEntry(presence, context);
+  const facts = [
+    { label: entry, value: `Until ${formatDate(lastAllowedDate)}` },
+    { label: 'Then over the limit', value: limitDateText },
+  ];
+  return { summary, headline, advice: `${lowercaseFirst(entry)}, ${stayUntil}`, facts };
+}
+
+function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
+  const { count, presence, today } = context;
+  if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
+    const summary = 'No days to spare';
+    return { summary, headline: { value: summary }, ...wordReturn(context) };
+  }
+  const prefix = presence === 'inside' ? 'Leave by' : `${describeEntry(presence, context)}, leave by`;
+  const facts = [{ label: 'Days left before plans', value: formatNumber(count.remainingDayCount) }];
+  if (count.limitDate) facts.push({ label: 'Limit without that trip', value: formatDate(count.limitDate) });
+  return {
+    summary: `${prefix} ${formatShortDate(lastAllowedDate, today)}`,
+    advice: 'a planned trip needs the rest',
+    headline: { prefix, value: formatDayMonth(lastAllowedDate), suffix: lastAllowedDate.slice(0, 4) },
+    facts,
+  };
+}
+
+function wordOverstay(context: CounterContext): CounterWording {
+  const { count, limit, stays, today, referenceDate } = context;
+  const overDayCount = -count.remainingDayCount;
+  const overstayDate =
+    findOverstays(limit, stays, referenceDate).findLast(({ startDate }) => startDate <= referenceDate)?.startDate ??
+    referenceDate;
+  const since = `since ${formatShortDate(overstayDate, today)}`;
+  const { advice, facts } = wordReturn(context);
+  return {
+    summary: `Over by ${formatCount(overDayCount, 'day')}, ${since}`,
+    advice,
+    headline: {
+      prefix: 'Over by',
+      value: formatNumber(overDayCount),
+      suffix: `${pluralize(overDayCount, 'day')}, ${since}`,
+    },
+    facts: [{ label: 'Over the limit from', value: formatDate(overstayDate) }, ...facts.slice(0, 1)],
+  };
+}
+
+/** False when someone outside could make only a day trip that counts no midnight. */
+function allowsEntry({ limit, presence, referenceDate }: CounterContext, lastAllowedDate: CalendarDate): boolean {
+  return presence === 'inside' || !limit.countsMidnights || lastAllowedDate > referenceDate;
+}
+
+/** Words the earliest dates on which a new stay breaks neither the limit nor a planned stay. */
+function wordReturn(context: CounterContext): Pick<CounterWording, 'advice' | 'facts'> {
+  const { count, limit, stays, presence, today, referenceDate } = context;
+  if (context.isPerVisit) {
+    return { advice: null, facts: [{ label: 'Days in this visit', value: formatNumber(count.usedDayCount) }] };
+  }
+  const startDate = addDays(referenceDate, 1);
+  const windowDayCount = toDayNumber(startDate) - toDayNumber(count.windowStartDate);
+  const dayCount = windowDayCount + RETURN_SEARCH_MARGIN_DAY_COUNT;
+  const knownStays = referenceDate < today ? endStaysOn(stays, referenceDate) : stays;
+  const maxStayDayCounts = forecastStays(limit, knownStays, { today: referenceDate, startDate, dayCount });
+
+  function findEarliestDate(countedDayCount: number): CalendarDate | null {
+    const index = maxStayDayCounts.findIndex((length) => length >= countedDayCount + getUncountedDayCount(limit));
+    return index < 0 ? null : addDays(startDate, index);
+  }
+
+  const returnDate = findEarliestDate(1);
+  const fullStayDate = findEarliestDate(limit.maxDayCount);
+  const label = presence === 'inside' ? `Leave ${describeReferenceDay(context)}, return from` : 'Earliest return';
+  const facts: CounterFact[] = [{ label, value: returnDate ? formatDate(returnDate) : 'After planned stays' }];
+  if (fullStayDate) {
+    facts.push({ label: `Full ${formatCount(limit.maxDayCount, 'day')} from`, value: formatDate(fullStayDate) });
+  }
+  return { advice: returnDate && `${lowercaseFirst(label)} ${formatShortDate(returnDate, today)}`, facts };
+}
+
+function endStaysOn(stays: readonly Stay[], date: CalendarDate): Stay[] {
+  return stays
+    .filter((stay) => stay.entryDate <= date)
+    .map((stay) => (stay.exitDate !== null && stay.exitDate > date ? { ...stay, exitDate: date } : stay));
+}
