@@ -5,10 +5,10 @@ const [untransformedPackages, ...otherPatterns] = transformIgnorePatterns;
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  // country-coder is published as an ES module only.
+  // country-coder and @exodus/bytes are published as ES modules only.
   transformIgnorePatterns: [
     '/node_modules/sql.js/',
-    untransformedPackages.replace('(?!(', '(?!(@rapideditor|'),
+    untransformedPackages.replace('(?!(', '(?!(@rapideditor|@exodus|'),
     ...otherPatterns,
   ],
 };
