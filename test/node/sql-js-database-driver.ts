@@ -14,7 +14,11 @@ export class SqlJsDatabaseDriver implements DatabaseDriver {
   /** Returns the committed content of the database file, and drops any open connection as a process exit does. */
   getFileBytes(): Uint8Array | null {
     if (this.openDatabase) {
-      this.closedFileBytes = this.openDatabase.export();
+      if (!this.isFileCorrupt()) {
+        // SAVEPOINT starts a transaction when none is open, so ROLLBACK is valid in both cases.
+        this.openDatabase.exec('SAVEPOINT process_exit; ROLLBACK');
+        this.closedFileBytes = this.openDatabase.export();
+      }
       this.openDatabase.close();
       this.openDatabase = null;
     }
@@ -56,5 +60,11 @@ export class SqlJsDatabaseDriver implements DatabaseDriver {
   async deleteDatabase(): Promise<void> {
     this.getFileBytes();
     this.closedFileBytes = null;
+  }
+
+  /** SQLite neither writes to nor exports a file without its header. */
+  private isFileCorrupt(): boolean {
+    const header = String.fromCharCode(...(this.closedFileBytes?.subarray(0, 6) ?? []));
+    return header !== '' && header !== 'SQLite';
   }
 }

@@ -29,20 +29,20 @@ export function findOverlap(stay: Stay, sortedStays: readonly Stay[], today: Cal
 }
 
 /**
- * Finds an ongoing stay during which a planned stay has since begun. `getSaveDate` returns the local date on which a
- * stay was last saved: one saved on or after its entry date has already been through the overlap warning.
+ * Finds an ongoing stay during which a planned stay has since begun. A stay that was last saved on or after its entry
+ * date is skipped, because it has already been through the overlap warning.
  */
 export function findUnreviewedOverlap(
   sortedStays: readonly Stay[],
   today: CalendarDate,
-  getSaveDate: (stay: Stay) => CalendarDate,
+  wasSavedBeforeEntry: (stay: Stay) => boolean,
 ): Overlap | null {
   const ongoingIndex = sortedStays.findIndex((stay) => stay.exitDate === null);
   if (ongoingIndex === -1) return null;
   let ongoingStay = sortedStays[ongoingIndex] as Stay;
   for (const stay of sortedStays.slice(ongoingIndex + 1)) {
     if (stay.entryDate > today) break;
-    if (getSaveDate(stay) < stay.entryDate) return buildOverlap(ongoingStay, [stay], 0);
+    if (wasSavedBeforeEntry(stay)) return buildOverlap(ongoingStay, [stay], 0);
     if (stay.exitDate === null) ongoingStay = stay;
   }
   return null;

@@ -63,6 +63,16 @@ export function findCurrentStay(sortedStays: readonly Stay[], today: CalendarDat
   return sortedStays.findLast((stay) => stay.entryDate <= today && (stay.exitDate === null || stay.exitDate >= today));
 }
 
+/** Returns the stay with the latest exit date before `today`. */
+export function findLatestEndedStay(stays: readonly Stay[], today: CalendarDate): Stay | undefined {
+  let latestStay: Stay | undefined;
+  for (const stay of stays) {
+    if (stay.exitDate !== null && stay.exitDate < today && stay.exitDate >= (latestStay?.exitDate ?? ''))
+      latestStay = stay;
+  }
+  return latestStay;
+}
+
 /** Returns the countries of `sortedStays`, most recently entered first. */
 export function getRecentCountryCodes(sortedStays: readonly Stay[]): CountryCode[] {
   return [...new Set(sortedStays.map((stay) => stay.countryCode).reverse())];

@@ -48,5 +48,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: 3,
     backgroundColor: colors.surfaceMuted,
   },
-  outline: { position: 'absolute', inset: 0, borderRadius: 3, borderWidth: 1, borderColor: 'rgba(128, 128, 128, 0.2)' },
+  outline: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: 3,
+    borderWidth: 1,
+    borderColor: 'rgba(128, 128, 128, 0.28)',
+  },
 }));
