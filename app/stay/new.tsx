@@ -1,0 +1,1 @@
+export { NewStayScreen as default } from '../../src/features/stays/new-stay-screen';
