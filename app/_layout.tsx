@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { DocumentDraftRestorer } from '../src/features/documents/document-draft-restorer';
 import { FirstRunGate } from '../src/features/first-run/first-run-gate';
 import { LaunchGate } from '../src/features/launch/launch-gate';
 import { LockGate } from '../src/features/lock/lock-gate';
@@ -22,6 +23,7 @@ export default function RootLayout(): ReactElement {
             <FirstRunGate>
               <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
               <ReminderObserver />
+              <DocumentDraftRestorer />
             </FirstRunGate>
           </FeedbackProvider>
         </LockGate>

@@ -1,7 +1,31 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useToday } from '../../application/today-store';
+import { formatDate, formatWeekday } from '../../domain/dates/format-date';
+import { IconButton } from '../../shared/components/button';
 import { TabScreen } from '../../shared/layout/tab-screen';
+import { BackupPrompt } from '../backup/backup-prompt';
+import { ExpiringDocumentsSection } from '../documents/expiring-documents-section';
+import { RemindersOffBanner } from '../reminders/reminders-off-banner';
+import { CurrentStayCard } from './current-stay-card';
+import { OverlapQuestionCard } from './overlap-question-card';
+import { SetupSuggestions } from './setup-suggestions';
 
 export function HomeScreen(): ReactElement {
-  return <TabScreen label="Daymark" title="Home" />;
+  const today = useToday();
+  return (
+    <TabScreen
+      label={`${formatWeekday(today)} ${formatDate(today)}`}
+      title="Daymark"
+      action={<IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
+    >
+      <RemindersOffBanner />
+      <CurrentStayCard />
+      <OverlapQuestionCard />
+      <ExpiringDocumentsSection />
+      <SetupSuggestions />
+      <BackupPrompt />
+    </TabScreen>
+  );
 }
