@@ -1,6 +1,8 @@
 import { type CalendarDate, addMonths, addYears } from '../dates/calendar-date';
 import type { TravelDocument } from '../documents/document';
-import type { StayDates } from '../stays/stay';
+import type { RuleInstance } from '../rules/rule-instance';
+import { isStayCounted } from '../rules/rule-templates';
+import { type Stay, type StayDates, isPlannedStay } from '../stays/stay';
 
 // Schengen Borders Code, Article 6(1)(a).
 const MAX_PASSPORT_AGE_YEAR_COUNT = 10;
@@ -9,6 +11,14 @@ const MIN_VALIDITY_MONTH_COUNT = 3;
 export type PassportProblem =
   | { kind: 'expires_too_early'; passport: TravelDocument; expiryDate: CalendarDate; requiredExpiryDate: CalendarDate }
   | { kind: 'issued_too_early'; passport: TravelDocument; issueDate: CalendarDate };
+
+/** True for a planned short stay in the Schengen area while the Schengen rule is among `enabledRules`. */
+export function needsPassportCheck(enabledRules: readonly RuleInstance[], stay: Stay, today: CalendarDate): boolean {
+  return (
+    isPlannedStay(stay, today) &&
+    enabledRules.some((rule) => rule.templateKey === 'schengen_90_180' && isStayCounted(rule, stay))
+  );
+}
 
 /**
  * Returns null when `documents` has no passport, or has one that meets the Schengen entry conditions for `stay`.
