@@ -1,10 +1,12 @@
 import { isReminderUpcoming } from '../../domain/documents/reminder-dates';
 import type { Journal, JournalChanges } from '../../domain/journal';
 import { formatReminder } from '../../domain/reminders/format-reminder';
+import { toNotifiedState } from '../../domain/reminders/notified-state';
 import { planReminders } from '../../domain/reminders/plan-reminders';
 import type { PlannedReminder } from '../../domain/reminders/planned-reminder';
 import type { Reminder } from '../../domain/reminders/reminder';
 import { applyElapsedReminders, areRowsEqual, diffRows } from '../../domain/reminders/reminder-rows';
+import type { RuleStatus } from '../../domain/rules/rule-status';
 import type { ReminderScheduler } from '../../infrastructure/services/reminder-scheduler';
 import type { Application } from '../application';
 import { commitChanges, getJournal } from '../journal-store';
@@ -65,15 +67,15 @@ export async function reconcileReminders(application: Application, state: Reconc
     state.isDismissalPending = false;
   }
 
-  const notifiedStates = new Map(plan.notifiedStates);
+  const notifiedStatuses = new Map(plan.notifiedStatuses);
   for (const alert of isGranted ? plan.alerts : []) {
     const row = buildRow(alert, timestamp, journal);
     const isDelivered = await scheduleRequest(reminderScheduler, row);
     rowsById.set(row.id, { ...row, status: isDelivered ? 'fired' : 'cancelled' });
-    if (isDelivered) notifiedStates.set(alert.sourceId, alert.status);
+    if (isDelivered) notifiedStatuses.set(alert.sourceId, alert.status);
   }
 
-  await commitResult(application, [...rowsById.values()], notifiedStates);
+  await commitResult(application, [...rowsById.values()], notifiedStatuses);
 }
 
 function buildRow(reminder: PlannedReminder, fireAt: number, { settings }: Journal): Reminder {
@@ -97,14 +99,14 @@ function cancelRequest(scheduler: ReminderScheduler, id: string): Promise<void> 
 async function commitResult(
   application: Application,
   rows: readonly Reminder[],
-  notifiedStates: ReadonlyMap<string, string | null>,
+  notifiedStatuses: ReadonlyMap<string, RuleStatus>,
 ): Promise<void> {
   // The user may have edited a rule since it was planned, so only lastNotifiedState is written to the current one.
   function buildChanges({ reminders, ruleInstances }: Journal): JournalChanges {
     const upserted = ruleInstances.flatMap((rule) => {
-      const lastNotifiedState = notifiedStates.get(rule.id);
-      if (lastNotifiedState === undefined || lastNotifiedState === rule.lastNotifiedState) return [];
-      return { ...rule, lastNotifiedState };
+      const status = notifiedStatuses.get(rule.id);
+      const lastNotifiedState = status ? toNotifiedState(status) : rule.lastNotifiedState;
+      return lastNotifiedState === rule.lastNotifiedState ? [] : { ...rule, lastNotifiedState };
     });
     return { reminders: diffRows(reminders, rows), ruleInstances: upserted.length > 0 ? { upserted } : undefined };
   }

@@ -13,12 +13,6 @@ export function formatReminder(reminder: PlannedReminder, isPrivate: boolean): R
   return formatRuleReminder(reminder, isPrivate);
 }
 
-/** "10 days left", "No days left" or "Over by 3 days" */
-export function formatRemainingDays(remainingDayCount: number): string {
-  if (remainingDayCount < 0) return `Over by ${formatCount(-remainingDayCount, 'day')}`;
-  return remainingDayCount === 0 ? 'No days left' : `${formatCount(remainingDayCount, 'day')} left`;
-}
-
 function formatDocumentReminder(
   { documentTitle, date, offsetDays }: DocumentReminder,
   isPrivate: boolean,
@@ -29,7 +23,7 @@ function formatDocumentReminder(
 }
 
 function formatRuleReminder(
-  { ruleTitle, status, remainingDayCount, countryCode }: RuleReminder,
+  { ruleTitle, status, summary, countryCode }: RuleReminder,
   isPrivate: boolean,
 ): ReminderText {
   if (isPrivate) {
@@ -37,5 +31,5 @@ function formatRuleReminder(
     return { title, body: 'Open Daymark to see your count.' };
   }
   const assumption = countryCode ? ` if you’re in ${getCountryNameInSentence(countryCode)} today` : '';
-  return { title: ruleTitle, body: `${formatRemainingDays(remainingDayCount)}${assumption}.` };
+  return { title: ruleTitle, body: `${summary}${assumption}.` };
 }

@@ -1,21 +1,48 @@
+import type { CalendarDate } from '../dates/calendar-date';
 import type { WallClockTime } from '../dates/time-zone';
 import type { TravelDocument } from '../documents/document';
 import { getReminderDates, isReminderUpcoming } from '../documents/reminder-dates';
 import type { Journal } from '../journal';
-import type { DocumentReminder, ReminderPlan } from './planned-reminder';
+import type { RuleInstance } from '../rules/rule-instance';
+import { type RuleStatus, isWorseStatus } from '../rules/rule-status';
+import { evaluateRule, findStatusChanges, getRuleTitle, listEnabledRules } from '../rules/rule-templates';
+import { formatDaysLeft } from '../rules/templates/counter-wording';
+import type { Stay } from '../stays/stay';
+import { getWorstStatus } from './notified-state';
+import type { DocumentReminder, PlannedReminder, ReminderPlan, RuleReminder } from './planned-reminder';
 import { buildReminderId } from './reminder-id';
 
 /** Derives every expected reminder from `journal`, which is the result of `applyElapsedReminders` at `now`. */
-export function planReminders(journal: Journal, now: WallClockTime): ReminderPlan {
-  const statusesById = new Map(journal.reminders.map(({ id, status }) => [id, status]));
+export function planReminders(journal: Journal, now: Pick<WallClockTime, 'date' | 'hour'>): ReminderPlan {
+  const rowStatusesById = new Map(journal.reminders.map(({ id, status }) => [id, status]));
+
   // A time zone change can move the local time across REMINDER_HOUR in either direction. The row decides then, so
   // that a reminder is neither repeated nor dropped.
-  const upcoming = journal.documents.flatMap(listDocumentReminders).filter(({ id, date }) => {
-    const status = statusesById.get(id);
-    return status === 'scheduled' || (status !== 'fired' && isReminderUpcoming(date, now));
-  });
+  function isUpcoming({ id, date }: PlannedReminder): boolean {
+    const rowStatus = rowStatusesById.get(id);
+    return rowStatus === 'scheduled' || (rowStatus !== 'fired' && isReminderUpcoming(date, now));
+  }
+
+  const upcoming: PlannedReminder[] = [];
+  const alerts: RuleReminder[] = [];
+  const notifiedStatuses = new Map<string, RuleStatus>();
+
+  for (const rule of listEnabledRules(journal.ruleInstances)) {
+    const ruleReminders = listRuleReminders(rule, journal.stays, now.date).filter(isUpcoming);
+    upcoming.push(...ruleReminders);
+
+    const { status, summary } = evaluateRule(rule, journal.stays, { today: now.date });
+    const notifiedStatus = getWorstStatus([rule.lastNotifiedState]);
+    notifiedStatuses.set(rule.id, isWorseStatus(notifiedStatus, status) ? status : notifiedStatus);
+    const isDueLaterToday = ruleReminders.some((reminder) => reminder.date === now.date && reminder.status === status);
+    if (status !== 'green' && isWorseStatus(status, notifiedStatus) && !isDueLaterToday) {
+      alerts.push(buildRuleReminder(rule, { date: now.date, status, summary, countryCode: null }));
+    }
+  }
+
+  upcoming.push(...journal.documents.flatMap(listDocumentReminders).filter(isUpcoming));
   upcoming.sort((first, second) => (first.date < second.date ? -1 : Number(first.date > second.date)));
-  return { upcoming, alerts: [], notifiedStates: new Map() };
+  return { upcoming, alerts, notifiedStatuses };
 }
 
 function listDocumentReminders(travelDocument: TravelDocument): DocumentReminder[] {
@@ -28,4 +55,23 @@ function listDocumentReminders(travelDocument: TravelDocument): DocumentReminder
     documentTitle,
     offsetDays,
   }));
+}
+
+function listRuleReminders(rule: RuleInstance, stays: readonly Stay[], today: CalendarDate): RuleReminder[] {
+  return findStatusChanges(rule, stays, { today }).map(({ stay, date, status, remainingDayCount }) =>
+    buildRuleReminder(rule, {
+      date,
+      status,
+      summary: formatDaysLeft(remainingDayCount),
+      countryCode: stay.countryCode,
+    }),
+  );
+}
+
+function buildRuleReminder(
+  rule: RuleInstance,
+  fields: Pick<RuleReminder, 'date' | 'status' | 'summary' | 'countryCode'>,
+): RuleReminder {
+  const id = buildReminderId({ sourceType: 'rule', sourceId: rule.id, date: fields.date, threshold: fields.status });
+  return { ...fields, id, sourceType: 'rule', sourceId: rule.id, ruleTitle: getRuleTitle(rule) };
 }

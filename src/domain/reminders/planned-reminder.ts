@@ -1,5 +1,6 @@
 import type { CountryCode } from '../countries/countries';
 import type { CalendarDate } from '../dates/calendar-date';
+import type { RuleStatus } from '../rules/rule-status';
 
 interface PlannedReminderBase {
   id: string;
@@ -16,9 +17,9 @@ export interface DocumentReminder extends PlannedReminderBase {
 export interface RuleReminder extends PlannedReminderBase {
   sourceType: 'rule';
   ruleTitle: string;
-  status: 'amber' | 'red';
-  /** The counter on `date`. Negative when the limit is exceeded. */
-  remainingDayCount: number;
+  status: Exclude<RuleStatus, 'green'>;
+  /** The counter on `date`: "10 days left". */
+  summary: string;
   /** The country of the stay that a reminder scheduled ahead assumes. Null for an immediate alert. */
   countryCode: CountryCode | null;
 }
@@ -30,6 +31,6 @@ export interface ReminderPlan {
   upcoming: readonly PlannedReminder[];
   /** One reminder, to deliver now, for each rule whose status is worse than the user has been told. */
   alerts: readonly RuleReminder[];
-  /** The `lastNotifiedState` of each enabled rule before `alerts` are delivered. */
-  notifiedStates: ReadonlyMap<string, string | null>;
+  /** Maps the id of each enabled rule to the worst status that needs no alert, before `alerts` are delivered. */
+  notifiedStatuses: ReadonlyMap<string, RuleStatus>;
 }

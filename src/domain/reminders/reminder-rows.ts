@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '../dates/calendar-date';
 import type { CollectionChanges, Journal } from '../journal';
+import { getWorstStatus, toNotifiedState } from './notified-state';
 import type { Reminder } from './reminder';
 import { parseReminderId } from './reminder-id';
 
@@ -16,13 +17,11 @@ export function hasActiveSource(
 
 /**
  * Returns `journal` as of `timestamp`. No code runs when a notification fires, so each scheduled row whose time has
- * passed becomes `fired`, and sets the `lastNotifiedState` of its rule. Without `canDeliver` it is dropped instead.
+ * passed becomes `fired`, and raises the `lastNotifiedState` of its rule. Without `canDeliver` it is dropped instead.
  */
 export function applyElapsedReminders(journal: Journal, timestamp: number, canDeliver: boolean): Journal {
   const pastRows = journal.reminders.filter(({ fireAt }) => fireAt <= timestamp);
-  const deliveredRows = pastRows
-    .filter(({ status }) => canDeliver && status === 'scheduled')
-    .sort((first, second) => first.fireAt - second.fireAt);
+  const deliveredRows = pastRows.filter(({ status }) => canDeliver && status === 'scheduled');
 
   const firedRows = [...pastRows.filter(({ status }) => status === 'fired'), ...deliveredRows]
     .filter((row) => timestamp - row.fireAt < FIRED_RETENTION_MS && hasActiveSource(journal, row))
@@ -30,9 +29,11 @@ export function applyElapsedReminders(journal: Journal, timestamp: number, canDe
   const pendingRows = journal.reminders.filter(({ status, fireAt }) => status === 'scheduled' && fireAt > timestamp);
 
   const ruleInstances = journal.ruleInstances.map((rule) => {
-    const lastRow = deliveredRows.findLast(({ sourceType, sourceId }) => sourceType === 'rule' && sourceId === rule.id);
-    const key = lastRow && parseReminderId(lastRow.id);
-    return key ? { ...rule, lastNotifiedState: key.threshold } : rule;
+    const deliveredStates = deliveredRows
+      .filter(({ sourceType, sourceId }) => sourceType === 'rule' && sourceId === rule.id)
+      .map(({ id }) => parseReminderId(id)?.threshold);
+    const worstStatus = getWorstStatus([rule.lastNotifiedState, ...deliveredStates]);
+    return { ...rule, lastNotifiedState: toNotifiedState(worstStatus) };
   });
   return { ...journal, ruleInstances, reminders: [...firedRows, ...pendingRows] };
 }

@@ -5,7 +5,6 @@ import { useToday } from '../../application/today-store';
 import { getCountryNameInSentence } from '../../domain/countries/countries';
 import { formatShortDate, formatWeekday } from '../../domain/dates/format-date';
 import { REMINDER_HOUR } from '../../domain/documents/reminder-dates';
-import { formatRemainingDays } from '../../domain/reminders/format-reminder';
 import type { RuleReminder } from '../../domain/reminders/planned-reminder';
 import { formatCount } from '../../domain/text/format-quantity';
 import { Badge } from '../../shared/components/badge';
@@ -31,14 +30,12 @@ export function UpcomingRuleReminders({ ruleId }: { ruleId: string }): ReactElem
     <Section title="Upcoming reminders" variant="label">
       {reminders.length > 0 && (
         <ListCard>
-          {reminders.slice(0, MAX_ROW_COUNT).map(({ id, date, status, remainingDayCount, countryCode }) => (
+          {reminders.slice(0, MAX_ROW_COUNT).map(({ id, date, status, summary, countryCode }) => (
             <ListRow
               key={id}
               title={`${formatWeekday(date)} ${formatShortDate(date, today)}`}
               subtitle={countryCode ? `If you’re in ${getCountryNameInSentence(countryCode)}` : undefined}
-              trailing={
-                <Badge label={formatRemainingDays(remainingDayCount)} tone={status === 'red' ? 'danger' : 'warning'} />
-              }
+              trailing={<Badge label={summary} tone={status === 'red' ? 'danger' : 'warning'} />}
             />
           ))}
         </ListCard>
