@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 import type { FileStorage, StorageDirectory, StoredFile } from '../services/file-storage';
 import { getDataDirectory } from './data-directory';
@@ -18,6 +19,16 @@ function getFile({ directory, name }: StoredFile): File {
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** The iOS document picker puts its copies in tmp/<bundle identifier>-Inbox, and never deletes them. */
+function clearDocumentPickerInbox(): void {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporaryDirectory.exists) return;
+  for (const entry of temporaryDirectory.list()) {
+    if (!(entry instanceof Directory) || !entry.name.endsWith('-Inbox')) continue;
+    for (const pickedCopy of entry.list()) pickedCopy.delete();
+  }
 }
 
 export const deviceFileStorage: FileStorage = {
@@ -44,11 +55,12 @@ export const deviceFileStorage: FileStorage = {
   deleteFile: async (file) => deleteIfExists(getFile(file)),
   copyPickedFile: (uri, target) => new File(uri).copy(getFile(target), { overwrite: true }),
   async releasePickedFile(uri) {
-    // A content:// URI on Android is the user's original.
-    if (uri.startsWith('file://')) deleteIfExists(new File(uri));
+    // iOS pickers always return a copy. On Android, any URI outside the cache is the user's original.
+    if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
   },
   async clearCaches() {
     for (const name of PICKER_CACHE_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
+    if (Platform.OS === 'ios') clearDocumentPickerInbox();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
   getAvailableByteCount: () => Paths.availableDiskSpace,

@@ -3,20 +3,20 @@ import * as ImagePicker from 'expo-image-picker';
 
 import type { PickResult, Pickers } from '../services/pickers';
 
+/** At the default of 1, a photo from a high-resolution camera can exceed the attachment size limit. */
+const CAMERA_JPEG_QUALITY = 0.8;
+
 function toPickResult({ assets }: ImagePicker.ImagePickerResult): PickResult {
   if (!assets) return { status: 'cancelled' };
-  const files = assets.map(({ uri, fileName, fileSize }) => ({
-    uri,
-    name: fileName ?? 'Photo',
-    sizeBytes: fileSize ?? null,
-  }));
+  // On Android, fileSize describes the source and not the compressed file at uri.
+  const files = assets.map(({ uri, fileName }) => ({ uri, name: fileName ?? 'Photo', sizeBytes: null }));
   return { status: 'picked', files };
 }
 
 export const devicePickers: Pickers = {
   async takePhoto() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { status: 'denied' };
-    return toPickResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+    return toPickResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], quality: CAMERA_JPEG_QUALITY }));
   },
   // The system photo picker needs no permission.
   pickPhotos: async (maxCount) =>
