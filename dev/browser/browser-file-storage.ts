@@ -38,6 +38,11 @@ export class BrowserFileStorage extends FakeFileStorage {
     void this.enqueue(() => this.cache.delete(`/${encodeURIComponent(path)}`));
   }
 
+  /** Resolves once Cache Storage has the file, so that a reload directly after a save finds it. */
+  override moveFile(source: StoredFile, target: StoredFile): Promise<void> {
+    return super.moveFile(source, target).then(() => this.enqueue(async () => undefined));
+  }
+
   override getUri(file: StoredFile): string {
     const bytes = this.files.get(getPath(file))?.bytes ?? new Uint8Array();
     const type = file.name.endsWith('.pdf') ? 'application/pdf' : '';

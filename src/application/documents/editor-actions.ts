@@ -16,7 +16,3 @@ export function getUpcomingReminderDates(
 export function copyDocumentNumber({ services }: Application, number: string): Promise<void> {
   return services.systemActions.copyText(number.trim());
 }
-
-export function openPermissionSettings({ services }: Application): Promise<void> {
-  return services.systemActions.openAppSettings();
-}

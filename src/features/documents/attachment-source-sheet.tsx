@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useApplication } from '../../application/application';
 import type { AttachmentSource } from '../../application/documents/attachments';
-import { openPermissionSettings } from '../../application/documents/editor-actions';
+import { openSystemSettings } from '../../application/reminders/notification-permission';
 import { MAX_ATTACHMENT_SIZE_BYTES } from '../../domain/documents/attachment';
 import { formatByteCount } from '../../domain/text/format-quantity';
 import type { IconName } from '../../shared/components/icon-symbols';
@@ -12,14 +12,13 @@ import { Notice } from '../../shared/components/notice';
 import { Text } from '../../shared/components/text';
 import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { Sheet } from '../../shared/overlays/sheet';
+import { SYSTEM_SETTINGS_ERROR } from '../reminders/use-permission-action';
 
 const SOURCE_ROWS: { source: AttachmentSource; title: string; icon: IconName }[] = [
   { source: 'camera', title: 'Take a photo', icon: 'camera' },
   { source: 'photos', title: 'Choose photos', icon: 'image' },
   { source: 'files', title: 'Choose files', icon: 'folder' },
 ];
-
-const SETTINGS_ERROR = { title: 'Couldn’t open settings', message: 'Open your phone’s settings and find Daymark.' };
 
 interface AttachmentSourceSheetProps {
   /** The source whose permission was just denied. The sheet says so and offers the others. */
@@ -32,16 +31,16 @@ export function AttachmentSourceSheet({ deniedSource, onSelect, onClose }: Attac
   const application = useApplication();
   const settingsAction = useAsyncAction(() => {
     onClose();
-    return openPermissionSettings(application);
-  }, SETTINGS_ERROR);
+    return openSystemSettings(application);
+  }, SYSTEM_SETTINGS_ERROR);
   return (
     <Sheet title="Attach a scan" onClose={onClose}>
       {deniedSource && (
         <Notice
           tone="warning"
           title={deniedSource === 'camera' ? 'Camera access is off' : 'Photo access is off'}
-          message="Allow it in your phone’s settings, or attach another way."
-          actions={[{ label: 'Open settings', onPress: () => void settingsAction.run() }]}
+          message="Allow it for Daymark, or attach another way."
+          actions={[{ label: 'Open phone settings', onPress: () => void settingsAction.run() }]}
         />
       )}
       <View>

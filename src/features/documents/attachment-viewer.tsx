@@ -86,7 +86,7 @@ export function AttachmentViewer({
           >
             {formatAttachmentType(attachment)} · {formatByteCount(attachment.sizeBytes)}
           </Text>
-          <IconButton icon="trash" label="Remove" variant="plain" color="danger" onPress={onRemove} />
+          <IconButton icon="trash" label="Remove attachment" variant="plain" color="danger" onPress={onRemove} />
         </View>
         <View style={styles.content}>
           <AttachmentContent key={attachment.id} draft={draft} attachment={attachment} onRemove={onRemove} />
@@ -121,7 +121,7 @@ function AttachmentContent({
       <ScrollView contentContainerStyle={styles.problem}>
         <EmptyState illustration={<IconCircle name={icon} tone="warning" size={64} />} title={title} message={message}>
           {problem !== 'password-protected' && (
-            <Button label="Remove attachment" variant="dangerSecondary" onPress={onRemove} />
+            <Button label="Remove it" variant="dangerSecondary" onPress={onRemove} />
           )}
         </EmptyState>
       </ScrollView>

@@ -20,7 +20,7 @@ export function DocumentDraftRestorer(): null {
     const { drafts, rejectedFiles } = await restoreDrafts(application);
     for (const draft of drafts) {
       const isStored = getJournal(application).documents.some(({ id }) => id === draft.documentId);
-      // Unlike push, navigate reuses an editor that the router has already reopened for a recreated activity.
+      // Unlike push, navigate reuses an editor that the launch has already opened for the same document.
       router.navigate(getDocumentRoute(isStored ? draft.documentId : null, draft.id));
     }
     if (rejectedFiles.length > 0) {

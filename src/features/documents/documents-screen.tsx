@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../shared/components/empty-state';
 import { Stamp } from '../../shared/components/stamp';
 import { TabScreen } from '../../shared/layout/tab-screen';
 import { PAGE_GUTTER, spacing } from '../../shared/theme/metrics';
+import { RemindersOffBanner } from '../reminders/reminders-off-banner';
 import { DocumentCard } from './document-card';
 import { getDocumentRoute } from './document-route';
 import { useEvaluatedDocuments } from './use-evaluated-documents';
@@ -50,9 +51,10 @@ function openNewDocument(): void {
   router.push(getDocumentRoute(null));
 }
 
-function renderItem({ item }: { item: EvaluatedDocument }): ReactElement {
+function renderItem({ item, index }: ListRenderItemInfo<EvaluatedDocument>): ReactElement {
   return (
     <View style={styles.item}>
+      {index === 0 && <RemindersOffBanner />}
       <DocumentCard item={item} />
     </View>
   );
@@ -67,5 +69,5 @@ function formatSummary(items: readonly EvaluatedDocument[]): string {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: PAGE_GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  item: { paddingBottom: spacing.md },
+  item: { paddingBottom: spacing.md, gap: spacing.md },
 });

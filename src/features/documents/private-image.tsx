@@ -1,10 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
-interface PrivateImageProps extends Pick<
-  ImageProps,
-  'allowDownscaling' | 'contentFit' | 'onError' | 'onLoad' | 'style'
-> {
+interface PrivateImageProps extends Pick<ImageProps, 'contentFit' | 'onError' | 'onLoad' | 'style'> {
   uri: string;
   /** Empty for a decorative image. */
   label: string;

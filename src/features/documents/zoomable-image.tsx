@@ -51,11 +51,9 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
             uri={uri}
             label={label}
             contentFit="contain"
-            // A bitmap downscaled to the viewport would blur small print when zoomed.
-            allowDownscaling={false}
             onLoad={({ source }) => setImageAspectRatio(source.width / source.height)}
             onError={onError}
-            style={styles.fill}
+            style={styles.image}
           />
         </Animated.View>
       </View>
@@ -65,4 +63,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // expo-image decodes at the size of its view, so twice the viewport keeps small print sharp when zoomed. Turning
+  // downscaling off instead would let a 50-megapixel photo exceed the bitmap size that Android can draw.
+  image: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
 });
