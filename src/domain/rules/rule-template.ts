@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import type { Stay } from '../stays/stay';
 import type { DayLimit } from './counting/day-limit';
 import type { RemainingDayProjection } from './counting/status-changes';
+import type { RuleBreakdown } from './rule-breakdown';
 import type { RuleInstance, TemplateKey } from './rule-instance';
 import type { RuleStatus } from './rule-status';
 
@@ -41,6 +42,12 @@ export interface RuleCounter {
   warning: string | null;
 }
 
+export interface ParameterChoice {
+  label: string;
+  /** Each `value` is the rule as it would be stored. The selected option's value is the rule itself. */
+  options: { label: string; value: RuleInstance }[];
+}
+
 /**
  * One kind of rule. To add one, add its parameters to `RuleParamsByTemplate` and `ruleInstanceSchema`, implement this
  * interface in templates/, and list it in rule-templates.ts. Forecasts, verdicts and reminders follow from `getLimit`.
@@ -56,6 +63,9 @@ export interface RuleTemplate<Key extends TemplateKey> {
   getDescription(rule: RuleInstance<Key>): string;
   getLimit(rule: RuleInstance<Key>): DayLimit;
   evaluateCounter(rule: RuleInstance<Key>, stays: readonly Stay[], dates: EvaluationDates): RuleCounter;
+  getBreakdown(rule: RuleInstance<Key>, stays: readonly Stay[], dates: EvaluationDates): RuleBreakdown;
+  /** A parameter that the user picks from a list, such as the tax year. */
+  getParameterChoice?(rule: RuleInstance<Key>, today: CalendarDate): ParameterChoice;
   /** Needed only when the counter on a date also depends on later days. */
   projectRemainingDays?(rule: RuleInstance<Key>, stays: readonly Stay[], today: CalendarDate): RemainingDayProjection;
 }

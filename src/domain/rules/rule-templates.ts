@@ -13,6 +13,7 @@ import {
   judgeDraftStay,
   judgePlannedStays,
 } from './counting/stay-verdict';
+import type { RuleBreakdown } from './rule-breakdown';
 import { DEFAULT_WARN_AT_DAYS, type RuleInstance, type TemplateKey } from './rule-instance';
 import { getWarningThreshold } from './rule-status';
 import type { EvaluationDates, RuleCounter, RuleTemplate } from './rule-template';
@@ -21,6 +22,8 @@ import { schengenTemplate } from './templates/schengen-template';
 import { usPresenceTemplate } from './templates/us-presence-template';
 
 export type { DraftStay, RequiredExit, StatusChange, StayVerdict };
+
+const WARNING_OPTIONS = [0, 3, 5, 7, 10, 14, 21, 30];
 
 const TEMPLATES: { [Key in TemplateKey]: RuleTemplate<Key> } = {
   schengen_90_180: schengenTemplate,
@@ -86,6 +89,18 @@ export function isStayCounted(rule: RuleInstance, stay: CountableStay): boolean 
 
 export function evaluateRule(rule: RuleInstance, stays: readonly Stay[], dates: EvaluationDates): RuleCounter {
   return getRuleTemplate(rule).evaluateCounter(rule, stays, dates);
+}
+
+export function getRuleBreakdown(rule: RuleInstance, stays: readonly Stay[], dates: EvaluationDates): RuleBreakdown {
+  return getRuleTemplate(rule).getBreakdown(rule, stays, dates);
+}
+
+/** Returns the warning threshold in effect, and the values that the user can choose from. */
+export function getWarningChoice(rule: RuleInstance): { warnAtDays: number; options: number[] } {
+  const { maxDayCount } = getLimit(rule);
+  const warnAtDays = getWarningThreshold(rule.warnAtDays, maxDayCount);
+  const options = new Set([...WARNING_OPTIONS.filter((dayCount) => dayCount < maxDayCount), warnAtDays]);
+  return { warnAtDays, options: [...options].sort((first, second) => first - second) };
 }
 
 /**

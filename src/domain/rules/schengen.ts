@@ -1,19 +1,19 @@
 import { type CalendarDate, type DateRange, addDays, toDayNumber } from '../dates/calendar-date';
 import { createRollingWindow } from './counting/counting-window';
-import type { CountableStay } from './counting/day-limit';
+import { type CountableStay, selectStaysUntil } from './counting/day-limit';
 import { type ForecastOptions, createForecaster, forecastStays } from './counting/forecast';
-import { type LimitCount, countLimit, createUsageUntil } from './counting/limit-count';
+import { type LimitCount, countLimit } from './counting/limit-count';
 import { findOverstays } from './counting/overstays';
 import { createWindowLimit } from './counting/window-limit';
 import { SCHENGEN_START_DATES } from './schengen-area';
 
 const MAX_DAY_COUNT = 90;
-const WINDOW_DAY_COUNT = 180;
+export const SCHENGEN_WINDOW_DAY_COUNT = 180;
 
 export const SCHENGEN_LIMIT = createWindowLimit(
   // Schengen Borders Code, Article 6(2): days under a residence permit or long-stay visa are not counted.
   { countryStartDates: SCHENGEN_START_DATES, excludesPermitStays: true, countsMidnights: false },
-  createRollingWindow(MAX_DAY_COUNT, WINDOW_DAY_COUNT),
+  createRollingWindow(MAX_DAY_COUNT, SCHENGEN_WINDOW_DAY_COUNT),
 );
 
 export interface SchengenEvaluation extends LimitCount {
@@ -29,9 +29,9 @@ export function evaluateSchengen(
   { referenceDate }: { referenceDate: CalendarDate },
 ): SchengenEvaluation {
   const nextDay = toDayNumber(referenceDate) + 1;
-  const forecaster = createForecaster(createUsageUntil(SCHENGEN_LIMIT, stays, referenceDate), nextDay);
+  const usage = SCHENGEN_LIMIT.createUsage(selectStaysUntil(SCHENGEN_LIMIT, stays, referenceDate));
   // An absence of one window clears the count, so both searches succeed.
-  const maxStayDayCounts = forecaster.getMaxStayDayCounts(nextDay, WINDOW_DAY_COUNT);
+  const maxStayDayCounts = createForecaster(usage, nextDay).getMaxStayDayCounts(nextDay, SCHENGEN_WINDOW_DAY_COUNT);
   const findEarliestDate = (stayDayCount: number): CalendarDate =>
     addDays(referenceDate, 1 + maxStayDayCounts.findIndex((dayCount) => dayCount >= stayDayCount));
   return {

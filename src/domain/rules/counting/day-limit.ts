@@ -63,10 +63,14 @@ export interface StaySelection<Entry extends CountableStay = CountableStay> {
   openExitDate: CalendarDate;
 }
 
+export function isExcludedByPermit(scope: LimitScope, stay: CountableStay): boolean {
+  return scope.excludesPermitStays && stay.coveredByPermit === true;
+}
+
 /** Returns the first date of `stay` that `scope` counts, or null when it counts none. */
 export function getCountedEntryDate(scope: LimitScope, stay: CountableStay): CalendarDate | null {
   const countryStartDate = scope.countryStartDates.get(stay.countryCode);
-  if (countryStartDate === undefined || (scope.excludesPermitStays && stay.coveredByPermit)) return null;
+  if (countryStartDate === undefined || isExcludedByPermit(scope, stay)) return null;
   if (stay.exitDate !== null && stay.exitDate < countryStartDate) return null;
   return getLaterDate(stay.entryDate, countryStartDate);
 }
@@ -90,6 +94,15 @@ export function selectStays<Entry extends CountableStay>(
     if (startDay <= endDay) countedStays.push({ stay, startDay, endDay });
   }
   return { countedStays, allStays: stays, openExitDate };
+}
+
+/** Selects the days that the counter on `date` reads: a stay without an exit runs to it, and later days are omitted. */
+export function selectStaysUntil<Entry extends CountableStay>(
+  limit: DayLimit,
+  stays: readonly Entry[],
+  date: CalendarDate,
+): StaySelection<Entry> {
+  return selectStays(limit, stays, { fromDate: date, openExitDate: date, untilDate: date });
 }
 
 /** Returns the stay that contains `day` and has the latest entry. */

@@ -8,6 +8,8 @@ import { type DayLimit, getCountedEntryDate } from '../counting/day-limit';
 import { type PlannedStayOutlook, type StayOverstay, getPlannedStayOutlook } from '../counting/planned-stay-outlook';
 import type { EvaluationDates } from '../rule-template';
 
+export const NO_SPARE_DAYS = 'No days to spare';
+
 /** `exempt` is presence in a counted country under a permit. */
 export type Presence = 'inside' | 'outside' | 'exempt';
 
@@ -43,6 +45,11 @@ export function describeReferenceDay({ today, referenceDate = today }: Evaluatio
 /** "If you enter today" */
 export function describeEntry(presence: Presence, dates: EvaluationDates): string {
   return `${presence === 'exempt' ? 'If a short stay starts' : 'If you enter'} ${describeReferenceDay(dates)}`;
+}
+
+/** "Leave by" or "If you enter today, leave by" */
+export function describeDeadline(presence: Presence, dates: EvaluationDates): string {
+  return presence === 'inside' ? 'Leave by' : `${describeEntry(presence, dates)}, leave by`;
 }
 
 export function formatDaysLeft(remainingDayCount: number): string {

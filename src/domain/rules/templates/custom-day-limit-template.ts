@@ -6,9 +6,10 @@ import { createAnnualWindow, createRollingWindow } from '../counting/counting-wi
 import type { DayLimit } from '../counting/day-limit';
 import { createVisitLimit } from '../counting/visit-limit';
 import { createWindowLimit } from '../counting/window-limit';
-import type { CustomDayLimitParams, DayLimitPeriod } from '../rule-instance';
+import type { CustomDayLimitParams, DayLimitPeriod, RuleInstance } from '../rule-instance';
 import type { RuleTemplate } from '../rule-template';
-import { GOES_OVER_PHRASE, evaluateDaysLeftCounter } from './days-left-counter';
+import { getDaysLeftBreakdown } from './days-left-breakdown';
+import { type DaysLeftRule, GOES_OVER_PHRASE, evaluateDaysLeftCounter } from './days-left-counter';
 
 const MAX_LISTED_COUNTRY_COUNT = 3;
 
@@ -26,6 +27,10 @@ function createLimit({ countryCodes, maxDayCount, period, countingMethod }: Cust
     case 'annual':
       return createWindowLimit(scope, createAnnualWindow(maxDayCount, period));
   }
+}
+
+function toDaysLeftRule({ params, warnAtDays }: RuleInstance<'custom_day_limit'>): DaysLeftRule {
+  return { title: params.name, limit: createLimit(params), period: params.period, warnAtDays };
 }
 
 function describePeriod(period: DayLimitPeriod): string {
@@ -53,10 +58,6 @@ export const customDayLimitTemplate: RuleTemplate<'custom_day_limit'> = {
   getTitle: ({ params }) => params.name,
   getDescription: ({ params }) => describeLimit(params),
   getLimit: ({ params }) => createLimit(params),
-  evaluateCounter: ({ params, warnAtDays }, stays, dates) =>
-    evaluateDaysLeftCounter(
-      { title: params.name, limit: createLimit(params), warnAtDays, isPerVisit: params.period.kind === 'per_visit' },
-      stays,
-      dates,
-    ),
+  evaluateCounter: (rule, stays, dates) => evaluateDaysLeftCounter(toDaysLeftRule(rule), stays, dates),
+  getBreakdown: (rule, stays, dates) => getDaysLeftBreakdown(toDaysLeftRule(rule), stays, dates),
 };

@@ -6,10 +6,13 @@ import { type DayLimit, getUncountedDayCount } from '../counting/day-limit';
 import { forecastStays } from '../counting/forecast';
 import { type LimitCount, countLimit } from '../counting/limit-count';
 import { findOverstays } from '../counting/overstays';
+import type { DayLimitPeriod } from '../rule-instance';
 import { type RuleStatus, getRuleStatus, getWarningThreshold } from '../rule-status';
 import type { CounterFact, EvaluationDates, RuleCounter } from '../rule-template';
 import {
+  NO_SPARE_DAYS,
   type Presence,
+  describeDeadline,
   describeEntry,
   describeOverstay,
   describeProtectedStay,
@@ -25,12 +28,12 @@ export const GOES_OVER_PHRASE = 'goes over the limit';
 const STATUS_LABELS: Record<RuleStatus, string> = { green: 'On track', amber: 'Near limit', red: 'At limit' };
 const RETURN_SEARCH_MARGIN_DAY_COUNT = 2 * 366;
 
-interface DaysLeftRule {
+/** A rule whose counter is the days left out of a fixed maximum. */
+export interface DaysLeftRule {
   title: string;
   limit: DayLimit;
   warnAtDays: number;
-  /** True when leaving resets the count, so that no return date is calculated. */
-  isPerVisit: boolean;
+  period: DayLimitPeriod;
 }
 
 interface CounterContext extends DaysLeftRule, Required<EvaluationDates> {
@@ -41,7 +44,6 @@ interface CounterContext extends DaysLeftRule, Required<EvaluationDates> {
 
 type CounterWording = Pick<RuleCounter, 'summary' | 'advice' | 'headline' | 'facts'>;
 
-/** Evaluates the counter of any rule that is expressed as days left out of a fixed maximum. */
 export function evaluateDaysLeftCounter(
   rule: DaysLeftRule,
   stays: readonly Stay[],
@@ -105,10 +107,9 @@ function wordDaysLeft(context: CounterContext): CounterWording {
 function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
   const { count, presence, today } = context;
   if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
-    const summary = 'No days to spare';
-    return { summary, headline: { value: summary }, ...wordReturn(context) };
+    return { summary: NO_SPARE_DAYS, headline: { value: NO_SPARE_DAYS }, ...wordReturn(context) };
   }
-  const prefix = presence === 'inside' ? 'Leave by' : `${describeEntry(presence, context)}, leave by`;
+  const prefix = describeDeadline(presence, context);
   const facts = [{ label: 'Days left before plans', value: formatNumber(count.remainingDayCount) }];
   if (count.limitDate) facts.push({ label: 'Limit without that trip', value: formatDate(count.limitDate) });
   return {
@@ -147,7 +148,7 @@ function allowsEntry({ limit, presence, referenceDate }: CounterContext, lastAll
 /** Words the earliest dates on which a new stay breaks neither the limit nor a planned stay. */
 function wordReturn(context: CounterContext): Pick<CounterWording, 'advice' | 'facts'> {
   const { count, limit, stays, presence, today, referenceDate } = context;
-  if (context.isPerVisit) {
+  if (context.period.kind === 'per_visit') {
     return { advice: null, facts: [{ label: 'Days in this visit', value: formatNumber(count.usedDayCount) }] };
   }
   const startDate = addDays(referenceDate, 1);

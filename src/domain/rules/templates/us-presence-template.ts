@@ -1,106 +1,90 @@
-import { type CalendarDate, addDays, buildDate, getYear, toDayNumber } from '../../dates/calendar-date';
-import { formatDate, formatShortDate } from '../../dates/format-date';
-import type { Stay } from '../../stays/stay';
-import { formatNumber } from '../../text/format-quantity';
-import { selectStays } from '../counting/day-limit';
-import type { RemainingDayProjection } from '../counting/status-changes';
-import type { RuleInstance } from '../rule-instance';
-import { type RuleStatus, getRuleStatus } from '../rule-status';
-import type { CounterFact, EvaluationDates, RuleCounter, RuleTemplate } from '../rule-template';
 import {
+  type CalendarDate,
+  addDays,
+  getEarlierDate,
+  getYear,
+  getYearRange,
+  toDayNumber,
+} from '../../dates/calendar-date';
+import { formatDate } from '../../dates/format-date';
+import type { Stay } from '../../stays/stay';
+import { getCountedEntryDate, selectStays } from '../counting/day-limit';
+import type { RemainingDayProjection } from '../counting/status-changes';
+import type { RuleBreakdown } from '../rule-breakdown';
+import type { RuleInstance } from '../rule-instance';
+import type { EvaluationDates, ParameterChoice, RuleTemplate } from '../rule-template';
+import {
+  US_MIN_CURRENT_YEAR_DAY_COUNT,
   US_PRESENCE_LIMIT,
   US_THRESHOLD_DAY_COUNT,
-  type UsPresenceEvaluation,
   evaluateUsPresence,
   getCalendarYear,
   getCalendarYearDays,
 } from '../us-presence';
-import {
-  describeEntry,
-  describeOverstay,
-  describeProtectedStay,
-  formatDaysLeft,
-  getOutlook,
-  getPresence,
-  lowercaseFirst,
-} from './counter-wording';
+import { explainSharedDays, listBreakdownStays } from './breakdown-stays';
+import { MEETS_TEST_PHRASE, evaluateUsPresenceCounter } from './us-presence-counter';
 
 type UsPresenceRule = RuleInstance<'us_substantial_presence'>;
 
-const MEETS_TEST_PHRASE = 'meets the presence test';
-const UNMET_LABELS: Record<RuleStatus, string> = { green: 'Not met', amber: 'Nearly met', red: 'At limit' };
+const PAST_TAX_YEAR_OPTION_COUNT = 10;
+const EXEMPTIONS_NOTE =
+  'Exemptions aren’t modelled. Days as an exempt student, teacher or diplomat, in transit, commuting or unable to leave for medical reasons are all counted, and no closer connection or treaty is applied.';
+const TERRITORIES_NOTE = 'Puerto Rico, Guam and the other territories aren’t counted.';
 
 function getTaxYear({ params }: UsPresenceRule, { today, referenceDate = today }: EvaluationDates): number {
   return params.taxYear ?? getYear(referenceDate);
 }
 
-function evaluateCounter(rule: UsPresenceRule, stays: readonly Stay[], dates: EvaluationDates): RuleCounter {
-  const { today, referenceDate = today } = dates;
-  const taxYear = getTaxYear(rule, dates);
-  const result = evaluateUsPresence(stays, { ...dates, taxYear });
-  const soFar = dates.referenceDate ? result : evaluateUsPresence(stays, { today, taxYear, referenceDate: today });
-  const { isMet, remainingDayCount } = result;
-  const status = getRuleStatus(remainingDayCount, rule.warnAtDays);
-  const total = result.weightedTotal.toFixed(2);
-  const outlook = taxYear < getYear(referenceDate) ? null : getOutlook(US_PRESENCE_LIMIT, stays, dates);
-  const protection = isMet ? null : outlook?.protection;
-
-  const notes: string[] = [];
-  if (result.weightedTotal !== soFar.weightedTotal) {
-    notes.push(`Includes planned stays. ${soFar.weightedTotal.toFixed(2)} so far.`);
-  }
-  if (protection) notes.push(describeProtectedStay(protection.stay, today));
-
-  const presence = getPresence(US_PRESENCE_LIMIT, stays, referenceDate);
-  const condition = presence === 'inside' ? 'If you stay' : describeEntry(presence, dates);
-  const yearFact = { label: `Days in ${taxYear}`, value: formatNumber(result.currentYearDayCount) };
-  let summary = formatDaysLeft(remainingDayCount);
-  let advice: string | null = `${total} of ${US_THRESHOLD_DAY_COUNT}`;
-  let facts: CounterFact[];
-  if (result.metDate) {
-    summary = soFar.isMet ? `Met for ${taxYear}` : `Met for ${taxYear} with planned stays`;
-    facts = [yearFact, { label: soFar.isMet ? 'Met on' : 'Would be met on', value: formatDate(result.metDate) }];
-  } else if (taxYear < getYear(referenceDate)) {
-    summary = `Not met for ${taxYear}`;
-    facts = [yearFact, { label: 'Year ended', value: formatDate(buildDate(taxYear, 12, 31)) }];
-  } else if (protection) {
-    const { lastAllowedDate } = protection;
-    const leaveBy = presence === 'inside' ? 'Leave by' : `${condition}, leave by`;
-    summary = lastAllowedDate ? `${leaveBy} ${formatShortDate(lastAllowedDate, today)}` : 'No days to spare';
-    facts = [
-      lastAllowedDate ? { label: leaveBy, value: formatDate(lastAllowedDate) } : { label: 'Days to spare', value: '0' },
-      yearFact,
-    ];
-  } else {
-    facts = [{ label: 'Days left', value: formatNumber(remainingDayCount) }, getLimitFact(result, condition, taxYear)];
-    if (result.limitDate) {
-      advice = `${lowercaseFirst(condition)}, met on ${formatShortDate(result.limitDate, today)}`;
-    }
-  }
-
+function getTaxYearChoice(rule: UsPresenceRule, today: CalendarDate): ParameterChoice {
+  const currentYear = getYear(today);
+  const pinnedYear = rule.params.taxYear;
+  const years = Array.from({ length: PAST_TAX_YEAR_OPTION_COUNT + 2 }, (_, index) => currentYear + 1 - index);
+  if (pinnedYear !== null && !years.includes(pinnedYear)) years.push(pinnedYear);
   return {
-    status,
-    remainingDayCount,
-    limitDate: result.limitDate,
-    label: `U.S. presence ${taxYear}`,
-    statusLabel: getStatusLabel(status, { isMet, isMetSoFar: soFar.isMet, isOver: taxYear < getYear(referenceDate) }),
-    summary,
-    advice,
-    headline: { value: total, suffix: `of ${US_THRESHOLD_DAY_COUNT}` },
-    progress: null,
-    facts,
-    notes,
-    warning: outlook?.nextOverstay ? describeOverstay(outlook.nextOverstay, MEETS_TEST_PHRASE, today) : null,
+    label: 'Tax year',
+    options: [null, ...years].map((taxYear) => ({
+      label: taxYear === null ? 'Current year' : String(taxYear),
+      value: taxYear === pinnedYear ? rule : { ...rule, params: { taxYear } },
+    })),
   };
 }
 
-function getLimitFact({ limitDate }: UsPresenceEvaluation, condition: string, taxYear: number): CounterFact {
-  return { label: condition, value: limitDate ? `Met on ${formatDate(limitDate)}` : `Not met in ${taxYear}` };
-}
+function getBreakdown(rule: UsPresenceRule, stays: readonly Stay[], dates: EvaluationDates): RuleBreakdown {
+  const { today, referenceDate } = dates;
+  const taxYear = getTaxYear(rule, dates);
+  const result = evaluateUsPresence(stays, { ...dates, taxYear });
+  const { startDate, endDate } = getYearRange(taxYear);
+  const { countedStays } = selectStays(US_PRESENCE_LIMIT, stays, {
+    fromDate: startDate,
+    openExitDate: referenceDate ?? today,
+    untilDate: getEarlierDate(referenceDate ?? endDate, endDate),
+  });
 
-function getStatusLabel(status: RuleStatus, state: { isMet: boolean; isMetSoFar: boolean; isOver: boolean }): string {
-  if (state.isMet) return state.isMetSoFar ? 'Met' : 'Met with plans';
-  return UNMET_LABELS[state.isOver ? 'green' : status];
+  const notes = explainSharedDays(US_PRESENCE_LIMIT, countedStays);
+  const journalStartDate = stays[0]?.entryDate;
+  if (journalStartDate && journalStartDate > getYearRange(taxYear - 2).startDate) {
+    notes.push(
+      `Your journal starts on ${formatDate(journalStartDate)}. Add any U.S. stays since 1 Jan ${taxYear - 2}, or the total will be too low.`,
+    );
+  }
+
+  return {
+    windowLabel: `Three years · ${taxYear - 2} – ${taxYear}`,
+    chart: {
+      kind: 'weighted_years',
+      years: [
+        { year: taxYear, dayCount: result.currentYearDayCount, divisor: 1 },
+        { year: taxYear - 1, dayCount: result.priorYearDayCount, divisor: 3 },
+        { year: taxYear - 2, dayCount: result.secondPriorYearDayCount, divisor: 6 },
+      ],
+      weightedTotal: result.weightedTotal,
+    },
+    chartCaption: `The test is met at a total of ${US_THRESHOLD_DAY_COUNT}, with at least ${US_MIN_CURRENT_YEAR_DAY_COUNT} days in ${taxYear}.`,
+    stays: listBreakdownStays(US_PRESENCE_LIMIT, countedStays),
+    overstays: [],
+    permitQuestionStay: null,
+    notes: [...notes, EXEMPTIONS_NOTE, TERRITORIES_NOTE],
+  };
 }
 
 /**
@@ -112,14 +96,16 @@ function projectRemainingDays(
   stays: readonly Stay[],
   today: CalendarDate,
 ): RemainingDayProjection {
+  const { taxYear } = rule.params;
   const yesterday = addDays(today, -1);
-  const fromDate = rule.params.taxYear === null ? yesterday : buildDate(rule.params.taxYear, 1, 1);
-  const selection = selectStays(US_PRESENCE_LIMIT, stays, { fromDate, openExitDate: yesterday });
-  const usage = US_PRESENCE_LIMIT.createUsage(selection);
-  const openStays = stays.filter((stay) => stay.exitDate === null && stay.countryCode === 'US');
+  const fromDate = taxYear === null ? yesterday : getYearRange(taxYear).startDate;
+  const usage = US_PRESENCE_LIMIT.createUsage(
+    selectStays(US_PRESENCE_LIMIT, stays, { fromDate, openExitDate: yesterday }),
+  );
+  const openStays = stays.filter((stay) => stay.exitDate === null && getCountedEntryDate(US_PRESENCE_LIMIT, stay));
   const openStartDay = Math.min(...openStays.map((stay) => toDayNumber(stay.entryDate)));
   return (day) => {
-    const { startDay, endDay } = getCalendarYearDays(rule.params.taxYear ?? getCalendarYear(day));
+    const { startDay, endDay } = getCalendarYearDays(taxYear ?? getCalendarYear(day));
     if (openStartDay <= day) return usage.getRemainingDayCount(endDay, { startDay: openStartDay, endDay: day });
     return usage.getRemainingDayCount(Math.min(Math.max(day, startDay), endDay));
   };
@@ -135,6 +121,9 @@ export const usPresenceTemplate: RuleTemplate<'us_substantial_presence'> = {
   getTitle: () => 'U.S. substantial presence',
   getDescription: () => 'Weighs your U.S. days over three years against 183. Exemptions aren’t modelled.',
   getLimit: () => US_PRESENCE_LIMIT,
-  evaluateCounter,
+  evaluateCounter: (rule, stays, dates) =>
+    evaluateUsPresenceCounter({ taxYear: getTaxYear(rule, dates), warnAtDays: rule.warnAtDays }, stays, dates),
+  getBreakdown,
+  getParameterChoice: getTaxYearChoice,
   projectRemainingDays,
 };

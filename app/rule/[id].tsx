@@ -1,0 +1,1 @@
+export { RuleDetailScreen as default } from '../../src/features/rules/rule-detail-screen';
