@@ -21,6 +21,7 @@ import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { useDiscardGuard } from '../../shared/hooks/use-discard-guard';
 import { type ScreenScrollView, StackScreen } from '../../shared/layout/stack-screen';
 import { useFeedback } from '../../shared/overlays/feedback';
+import { StayVerdicts } from '../planner/stay-verdicts';
 import { CitiesField } from './cities-field';
 import { CountryField } from './country-field';
 import { describeOverlap } from './describe-overlap';
@@ -128,6 +129,7 @@ export function StayEditor({ initialStay, isNew }: StayEditorProps): ReactElemen
           onClear={() => updateDraft({ exitDate: null })}
         />
       </FieldRow>
+      {isCountable && <StayVerdicts stay={countedStay} />}
       {isCountable && <TravelDayNote stay={countedStay} />}
       <CitiesField form={form} />
       <Field label="Stay type">
