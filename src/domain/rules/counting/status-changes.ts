@@ -1,12 +1,12 @@
 import { type CalendarDate, addDays, fromDayNumber, toDayNumber } from '../../dates/calendar-date';
 import type { Stay } from '../../stays/stay';
 import { type RuleStatus, getRuleStatus, isWorseStatus } from '../rule-status';
-import { type DayLimit, selectStays } from './day-limit';
+import { type DayLimit, findCountedStay, selectStays } from './day-limit';
 
 /** One year until the latest entry, and one more for a count that resets during the stay. */
 const PLANNING_DAY_COUNT = 2 * 366;
 
-/** A date on which a stay makes the status worse than it was the day before. */
+/** A date on which a stay makes the status worse than it was the day before, or begins a trip in amber or red. */
 export interface StatusChange {
   stay: Stay;
   date: CalendarDate;
@@ -50,13 +50,16 @@ export function findStayStatusChanges(
 ): StatusChange[] {
   const todayDay = toDayNumber(today);
   const horizonDate = getHorizonDate(limit, today);
-  const upcomingStays = stays.filter((stay) => stay.exitDate === null || stay.exitDate >= today);
-  const bounds = { fromDate: today, openExitDate: horizonDate, untilDate: horizonDate };
+  const yesterday = addDays(today, -1);
+  const recentStays = stays.filter((stay) => stay.exitDate === null || stay.exitDate >= yesterday);
+  const bounds = { fromDate: yesterday, openExitDate: horizonDate, untilDate: horizonDate };
+  const { countedStays } = selectStays(limit, recentStays, bounds);
   const changesByDay = new Map<number, StatusChange>();
 
-  for (const { stay, startDay, endDay } of selectStays(limit, upcomingStays, bounds).countedStays) {
+  for (const { stay, startDay, endDay } of countedStays) {
     const firstDay = Math.max(startDay, todayDay);
-    let previousStatus = getRuleStatus(getRemainingDayCount(firstDay - 1), warnAtDays);
+    const isNewTrip = findCountedStay(countedStays, firstDay - 1) === undefined;
+    let previousStatus = isNewTrip ? 'green' : getRuleStatus(getRemainingDayCount(firstDay - 1), warnAtDays);
     let reportedStatus: RuleStatus = 'green';
     for (let day = firstDay; day <= endDay && reportedStatus !== 'red'; day++) {
       const remainingDayCount = getRemainingDayCount(day);
