@@ -1,10 +1,10 @@
 import { getCountryName, getCountryNameInSentence } from '../countries/countries';
-import { type CalendarDate, countDays, getYearRange } from '../dates/calendar-date';
-import { formatDate, formatDateRange, formatDayMonth } from '../dates/format-date';
-import { type StayDates, countStayDays } from '../stays/stay';
+import { type CalendarDate, countDays } from '../dates/calendar-date';
+import { formatDateRange, formatShortDate } from '../dates/format-date';
+import { STAY_TYPE_LABELS, type Stay, type StayDates, countStayDays } from '../stays/stay';
 import { formatCount, formatList, formatNumber } from '../text/format-quantity';
 import type { Gap } from './find-gaps';
-import { type Period, clipStay, getElapsedRange } from './period';
+import { type Period, clipStay, getElapsedRange, getPeriodRange } from './period';
 import type { CountryTotal } from './summarize-journey';
 
 const MAX_NAMED_COUNTRY_COUNT = 5;
@@ -13,17 +13,17 @@ export function formatPeriod(period: Period): string {
   return period === null ? 'All time' : String(period);
 }
 
-/** Omits the year of `period`, which the screen already shows. */
-export function formatRangeInPeriod(startDate: CalendarDate, endDate: CalendarDate, period: Period): string {
-  return formatDateRange(startDate, endDate, period === null ? undefined : getYearRange(period).startDate);
+/** Returns the `contextDate` for which formatted dates omit the year of `period`, and no year for all time. */
+export function getContextDate(period: Period): CalendarDate {
+  return getPeriodRange(period).endDate;
 }
 
 /** "1 visit · 20 Mar – 8 May" or "3 visits · first 1 Jan · last 18 Dec" */
 export function formatVisits({ visitCount, firstDate, lastDate }: CountryTotal, period: Period): string {
   const visitText = formatCount(visitCount, 'visit');
-  if (visitCount === 1) return `${visitText} · ${formatRangeInPeriod(firstDate, lastDate, period)}`;
-  const formatVisitDate = period === null ? formatDate : formatDayMonth;
-  return `${visitText} · first ${formatVisitDate(firstDate)} · last ${formatVisitDate(lastDate)}`;
+  const contextDate = getContextDate(period);
+  if (visitCount === 1) return `${visitText} · ${formatDateRange(firstDate, lastDate, contextDate)}`;
+  return `${visitText} · first ${formatShortDate(firstDate, contextDate)} · last ${formatShortDate(lastDate, contextDate)}`;
 }
 
 /** "25 days", or "14 of 25 days" when only some of them are within `period` and not after `today`. */
@@ -33,6 +33,11 @@ export function formatStayDayCount(stay: StayDates, period: Period, today: Calen
   const dayCount = dates ? countDays(dates.startDate, dates.endDate) : 0;
   const totalText = formatCount(totalDayCount, 'day');
   return dayCount === totalDayCount ? totalText : `${formatNumber(dayCount)} of ${totalText}`;
+}
+
+/** "Tourism · Lisbon, Porto" */
+export function formatStayDetails({ stayType, cities }: Stay): string {
+  return cities.length === 0 ? STAY_TYPE_LABELS[stayType] : `${STAY_TYPE_LABELS[stayType]} · ${cities.join(', ')}`;
 }
 
 /** "Between Singapore and the United Kingdom" or "Between two stays in Spain" */

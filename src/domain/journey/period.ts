@@ -36,14 +36,18 @@ export function clipStay(stay: StayDates, range: DateRange, today: CalendarDate)
   return startDate <= endDate ? { startDate, endDate } : null;
 }
 
-/** Returns, newest first, each year with a logged day or with the entry date of a planned stay. */
-export function listStayYears(stays: readonly StayDates[], today: CalendarDate): number[] {
+/**
+ * Returns, newest first, each year with a logged day or with the entry date of a planned stay.
+ * `sortedStays` is in `compareStays` order.
+ */
+export function listStayYears(sortedStays: readonly StayDates[], today: CalendarDate): number[] {
   const years = new Set<number>();
-  for (const { entryDate, exitDate } of stays) {
-    const entryYear = getYear(entryDate);
-    const lastYear = getYear(getEarlierDate(exitDate ?? today, today));
-    years.add(entryYear);
-    for (let year = entryYear + 1; year <= lastYear; year++) years.add(year);
+  let listedEndDate = '';
+  for (const { entryDate, exitDate } of sortedStays) {
+    if (exitDate !== null && exitDate <= listedEndDate) continue;
+    const lastYear = getYear(getLaterDate(entryDate, getEarlierDate(exitDate ?? today, today)));
+    for (let year = getYear(entryDate); year <= lastYear; year++) years.add(year);
+    listedEndDate = getYearRange(lastYear).endDate;
   }
-  return [...years].sort((first, second) => second - first);
+  return [...years].reverse();
 }

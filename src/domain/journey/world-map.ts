@@ -15,8 +15,7 @@ export interface WorldMap {
   dots: Partial<Record<CountryCode, MapPoint>>;
 }
 
-/** Evaluates the map data on the first call. */
+/** The inline `require` defers evaluation of the data to the first call, without creating a chunk. */
 export function loadWorldMap(): WorldMap {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers evaluation without creating a chunk.
   return require('./world-map.generated.json');
 }

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { CalendarDate } from '../../domain/dates/calendar-date';
-import { formatStayDayCount } from '../../domain/journey/format-journey';
-import { type Period, getPeriodRange } from '../../domain/journey/period';
+import { formatStayDayCount, formatStayDetails, getContextDate } from '../../domain/journey/format-journey';
+import type { Period } from '../../domain/journey/period';
 import { formatStayDates } from '../../domain/stays/format-stay';
-import { STAY_TYPE_LABELS, type Stay, isPlannedStay } from '../../domain/stays/stay';
+import { type Stay, isPlannedStay } from '../../domain/stays/stay';
 import { Badge } from '../../shared/components/badge';
 import { ListRow } from '../../shared/components/list-row';
 import { Text } from '../../shared/components/text';
@@ -19,8 +19,8 @@ interface CountryStayRowProps {
 export function CountryStayRow({ stay, period, today }: CountryStayRowProps): ReactElement {
   return (
     <ListRow
-      title={formatStayDates(stay, today, getPeriodRange(period).endDate)}
-      subtitle={[STAY_TYPE_LABELS[stay.stayType], stay.cities.join(', ')].filter(Boolean).join(' · ')}
+      title={formatStayDates(stay, today, getContextDate(period))}
+      subtitle={formatStayDetails(stay)}
       trailing={
         isPlannedStay(stay, today) ? (
           <Badge tone="neutral" label="Planned" />

@@ -23,29 +23,22 @@ interface CountryTotalRowProps {
 
 export function CountryTotalRow({ total, maxDayCount, period }: CountryTotalRowProps): ReactElement {
   const styles = useStyles();
-  const name = getCountryName(total.countryCode);
-  const dayText = formatCount(total.dayCount, 'day');
-  const visitText = formatVisits(total, period);
   const params = { code: total.countryCode, ...(period !== null && { year: period }) };
   return (
-    <Touchable
-      aria-label={`${name}, ${dayText}, ${visitText}`}
-      onPress={() => router.navigate({ pathname: '/country/[code]', params })}
-      style={styles.row}
-    >
+    <Touchable onPress={() => router.navigate({ pathname: '/country/[code]', params })} style={styles.row}>
       <Flag countryCode={total.countryCode} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="itemTitle" style={styles.name}>
-            {name}
+            {getCountryName(total.countryCode)}
           </Text>
           <Text variant="numeric" color="textSecondary">
-            {dayText}
+            {formatCount(total.dayCount, 'day')}
           </Text>
         </View>
         <ProgressBar fraction={total.dayCount / maxDayCount} />
         <Text variant="caption" color="textTertiary">
-          {visitText}
+          {formatVisits(total, period)}
         </Text>
       </View>
     </Touchable>

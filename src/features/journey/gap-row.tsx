@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { countDays } from '../../domain/dates/calendar-date';
+import { formatDateRange } from '../../domain/dates/format-date';
 import type { Gap } from '../../domain/journey/find-gaps';
-import { formatGapCountries, formatRangeInPeriod } from '../../domain/journey/format-journey';
+import { formatGapCountries, getContextDate } from '../../domain/journey/format-journey';
 import type { Period } from '../../domain/journey/period';
 import { formatCount } from '../../domain/text/format-quantity';
 import { Badge } from '../../shared/components/badge';
@@ -13,7 +14,7 @@ export function GapRow({ gap, period }: { gap: Gap; period: Period }): ReactElem
   const { startDate, endDate } = gap;
   return (
     <ListRow
-      title={formatRangeInPeriod(startDate, endDate, period)}
+      title={formatDateRange(startDate, endDate, getContextDate(period))}
       subtitle={formatGapCountries(gap)}
       trailing={<Badge tone="warning" label={formatCount(countDays(startDate, endDate), 'day')} />}
       onPress={() => router.navigate({ pathname: '/stay/new', params: { entryDate: startDate, exitDate: endDate } })}

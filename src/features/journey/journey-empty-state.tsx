@@ -26,7 +26,7 @@ export function NoElapsedDaysState({ period }: { period: Period }): ReactElement
     <EmptyState
       illustration={<Stamp topText="TRIP" centerText={period === null ? 'Soon' : String(period)} bottomText="AHEAD" />}
       title={period === null ? 'No days logged yet' : `No days in ${period} yet`}
-      message="A planned stay counts here from its first day."
+      message="Planned stays count once they begin."
     >
       <Button label="See planned stays" variant="secondary" onPress={() => router.navigate('/timeline')} />
     </EmptyState>

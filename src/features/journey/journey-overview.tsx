@@ -31,5 +31,5 @@ export function JourneyOverview({ summary }: { summary: JourneySummary }): React
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: spacing.xs, padding: spacing.lg, gap: spacing.md },
+  card: { padding: spacing.lg, gap: spacing.md },
 });

@@ -22,7 +22,7 @@ import { PeriodSelector } from './period-selector';
 const GAPS_HEADER = (
   <Section title="Days not logged">
     <Text variant="caption" color="textTertiary">
-      A missing stay makes a counter too low. Tap a gap to fill it.
+      A missing stay can make a counter too low. Tap a gap to log where you were.
     </Text>
   </Section>
 );

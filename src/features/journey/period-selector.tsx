@@ -31,5 +31,5 @@ export function PeriodSelector({ years, period, onChange }: PeriodSelectorProps)
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: PAGE_GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.sm, gap: spacing.sm },
+  chips: { paddingHorizontal: PAGE_GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.md, gap: spacing.sm },
 });
