@@ -1,5 +1,4 @@
-import type { CalendarDate } from '../dates/calendar-date';
-import type { StayFields } from '../stays/stay';
+import type { StayDates, StayFields } from '../stays/stay';
 
 export interface ImportedStay extends StayFields {
   /** The one-based line on which the stay's row starts. */
@@ -11,16 +10,17 @@ export interface SourceLine {
   text: string;
 }
 
-/** A border crossing whose counterpart is not in the input. The user supplies the other date. */
-export interface UnmatchedCrossing {
-  knownField: 'entryDate' | 'exitDate';
-  date: CalendarDate;
+/** A stay with one date that the user supplies in the preview. */
+export interface StayCorrection {
+  stay: ImportedStay;
+  field: keyof StayDates;
 }
 
 export interface ImportError extends SourceLine {
   /** The cause, in the user's words. */
   message: string;
-  unmatchedCrossing?: UnmatchedCrossing;
+  /** Set for an I-94 crossing without a counterpart. Both dates of its stay are the date of the crossing. */
+  correction?: StayCorrection;
 }
 
 export interface ParsedImport {

@@ -54,9 +54,12 @@ function isPair(arrival: DatedCrossing | null | undefined, departure: DatedCross
 }
 
 function createUnmatchedError(crossing: DatedCrossing): ImportError {
-  const message = crossing.isArrival ? 'This arrival has no departure.' : 'This departure has no arrival.';
+  const { lineNumber, date, isArrival } = crossing;
   return {
-    ...createImportError(crossing, message),
-    unmatchedCrossing: { knownField: crossing.isArrival ? 'entryDate' : 'exitDate', date: crossing.date },
+    ...createImportError(crossing, isArrival ? 'This arrival has no departure.' : 'This departure has no arrival.'),
+    correction: {
+      stay: createUsStay(lineNumber, { entryDate: date, exitDate: date }),
+      field: isArrival ? 'exitDate' : 'entryDate',
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type { DatedRow } from './choose-date-order';
 import { isCountryCell } from './country-cell';
 import { parseDateCell } from './date-cell';
+import { isMajority } from './describe-columns';
 import { parseHeaderCell } from './header-cell';
 import { MAX_IMPORT_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from './import-limits';
 import { type ImportError, ImportRefusalError, type SourceLine, createImportError } from './import-result';
@@ -11,7 +12,8 @@ import { type Steps, forEachInSteps } from './steps';
 export interface Crossing extends DatedRow {
   isArrival: boolean;
   rowNumber: number | null;
-  port: string;
+  /** The port, and any further cells. */
+  details: string[];
 }
 
 interface I94History {
@@ -24,7 +26,7 @@ const MAX_LINE_LENGTH = 200;
 const DETECTION_ROW_COUNT = 100;
 const DIRECTION_PATTERN = /^(arrival|departure)$/i;
 const ROW_NUMBER_PATTERN = /^\d{1,5}\.?$/;
-const HEADER_PATTERN = /^((row|date|type|location|port)\W*)+$/i;
+const PORT_CODE_PATTERN = /^([A-Z\d]{3,4}|Unavailable)$/;
 
 /** Returns null when `rows` are not a U.S. I-94 travel history. */
 export function* readI94History(rows: readonly TableRow[]): Steps<I94History | null> {
@@ -46,11 +48,13 @@ export function* readI94History(rows: readonly TableRow[]): Steps<I94History | n
 /** A log of crossings into other countries has the same shape, and must not become stays in the United States. */
 function isI94History(rows: readonly TableRow[]): boolean {
   const crossings = rows.map(readCrossing).filter((crossing) => crossing !== null);
-  const ports = crossings.map(({ port }) => port);
+  const details = crossings.flatMap((crossing) => crossing.details);
   const hasI94Layout =
-    crossings.some(({ rowNumber }) => rowNumber !== null) || rows.some(({ text }) => HEADER_PATTERN.test(text));
+    crossings.some(({ rowNumber }) => rowNumber !== null) ||
+    isMajority(details, (text) => PORT_CODE_PATTERN.test(text));
   // Some port codes are also alpha-3 country codes.
-  const hasCountries = ports.every(isCountryCell) || ports.some((port) => port.length !== 3 && isCountryCell(port));
+  const hasCountries =
+    isMajority(details, isCountryCell) || details.some((text) => text.length !== 3 && isCountryCell(text));
   const hasCountryHeader = rows.some(({ cells }) => cells.length > 2 && cells.map(parseHeaderCell).includes('country'));
   return hasI94Layout && !hasCountries && !hasCountryHeader;
 }
@@ -62,7 +66,7 @@ function getValues({ cells }: TableRow): string[] {
 /** Some browsers copy a table with one cell on each line. Joins each run of row number, date, direction and port. */
 function joinCellLines(rows: readonly TableRow[]): TableRow[] {
   const getText = (index: number): string => rows[index]?.text.trim() ?? '';
-  const startsAtDate = (index: number): boolean => DIRECTION_PATTERN.test(getText(index + 1));
+  const startsAtDate = (index: number): boolean => isDirection(getText(index + 1));
   const startsAtRowNumber = (index: number): boolean =>
     ROW_NUMBER_PATTERN.test(getText(index)) && startsAtDate(index + 1);
   const hasRowNumbers = startsAtRowNumber(rows.findIndex((_, index) => startsAtDate(index)) - 1);
@@ -86,31 +90,40 @@ function joinCellLines(rows: readonly TableRow[]): TableRow[] {
 
 function readCrossing(row: TableRow): Crossing | null {
   if (row.text.length > MAX_LINE_LENGTH) return null;
-  const words = getValues(row).join(' ').split(/\s+/);
-  const directionIndex = words.findIndex((word) => DIRECTION_PATTERN.test(word));
-  const portWords = words.slice(directionIndex + 1);
-  if (directionIndex < 1 || portWords.some((word) => DIRECTION_PATTERN.test(word) || parseDateCell(word))) return null;
+  const rowValues = getValues(row);
+  const values = rowValues.some(isDirection) ? rowValues : splitAtSpaces(rowValues.join(' '));
+  const [direction, otherDirection] = values.filter(isDirection);
+  const [entry, otherDate] = values.map(parseDateCell).filter((cell) => cell !== null);
+  if (!direction || !entry || otherDirection || otherDate) return null;
 
-  const [firstWord = ''] = words;
-  const numberedDate = ROW_NUMBER_PATTERN.test(firstWord) && parseDateCell(words.slice(1, directionIndex).join(' '));
-  const entry = numberedDate || parseDateCell(words.slice(0, directionIndex).join(' '));
-  if (!entry) return null;
+  const hasRowNumber = ROW_NUMBER_PATTERN.test(values[0] ?? '');
   return {
     lineNumber: row.lineNumber,
     text: row.text,
     entry,
     exit: null,
-    isArrival: words[directionIndex]?.toLowerCase() === 'arrival',
-    rowNumber: numberedDate ? Number(firstWord) : null,
-    port: portWords.join(' '),
+    isArrival: direction.toLowerCase() === 'arrival',
+    rowNumber: hasRowNumber ? Number(values[0]) : null,
+    details: values.filter((text) => text !== direction && text !== entry.text && !ROW_NUMBER_PATTERN.test(text)),
   };
+}
+
+function isDirection(text: string): boolean {
+  return DIRECTION_PATTERN.test(text);
+}
+
+/** Splits a row that was copied with spaces between its cells. */
+function splitAtSpaces(text: string): string[] {
+  const [, start = '', direction = '', port = ''] = /^(.+?)\s+(arrival|departure)(?:\s+(.*))?$/i.exec(text) ?? [];
+  const [, rowNumber = '', date = ''] = /^(\d+\.?)\s+(.*)$/.exec(start) ?? [];
+  return [...(parseDateCell(date) ? [rowNumber, date] : [start]), direction, port].filter(Boolean);
 }
 
 /** The page around the table holds the traveller's details and legal notices. */
 function isPageText(row: TableRow, isAfterFirstCrossing: boolean): boolean {
   const words = getValues(row).join(' ').split(/\s+/, 10);
   if (words.length === 10) return !ROW_NUMBER_PATTERN.test(words[0] ?? '');
-  const hasDirection = words.some((word) => DIRECTION_PATTERN.test(word));
+  const hasDirection = words.some(isDirection);
   const startsWithNumber = /^\d/.test(words[0] ?? '') && (words.length > 2 || isAfterFirstCrossing);
   return !startsWithNumber && !(hasDirection && isAfterFirstCrossing);
 }

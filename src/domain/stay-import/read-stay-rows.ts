@@ -24,7 +24,7 @@ interface StayRows {
 }
 
 /** The app's own travel history report, whose country names are exact and whose city names can hold commas. */
-const REPORT_HEADER = 'Country,Cities,Entry,Exit,Days,Purpose';
+const REPORT_HEADERS = ['country', 'cities', 'entry', 'exit', 'days', 'purpose'];
 const CODES_BY_REPORT_NAME = new Map(COUNTRIES.map(({ name, code }) => [name, code]));
 
 export function* readStayRows(rows: readonly TableRow[]): Steps<StayRows> {
@@ -46,7 +46,7 @@ export function* readStayRows(rows: readonly TableRow[]): Steps<StayRows> {
     const layout = chooseColumns(
       yield* scaleSteps(describeColumns(header?.cells ?? [], sectionRows), startFraction, startFraction),
     );
-    const isReport = header?.cells.join() === REPORT_HEADER;
+    const isReport = REPORT_HEADERS.every((name) => header?.cells.some((cell) => cell.toLowerCase() === name));
     const steps = forEachInSteps(sectionRows, (row) => {
       const stayRow = readStayRow(row, layout, isReport);
       if (typeof stayRow === 'string') errors.push(createImportError(row, stayRow));
@@ -120,6 +120,6 @@ function splitCities(text: string, isReport: boolean): string[] {
   const separator = isReport || text.includes(';') ? ';' : /[,|\n]/;
   return text
     .split(separator)
-    .map((city) => city.trim())
+    .map((city) => city.trim().replace(/\s+/g, ' '))
     .filter(Boolean);
 }

@@ -20,8 +20,8 @@ const BATCH_LINE_COUNT = 128;
 /** The exact row limit applies once titles and headers are known. This one stops a much longer input early. */
 const MAX_TABLE_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 100;
 
-const CONTENT_PATTERN = /[^\s,;|"'\-_=:]/;
-const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const CONTENT_PATTERN = /[^\s,;|"'`\-_=:]/;
+const INVISIBLE_PATTERN = /[\0-\x08\x1a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** Returns the rows that have content, each with the line on which it starts. */
 export function* readTable(text: string): Steps<TableRow[]> {
@@ -83,7 +83,7 @@ function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
 /** Removes the two escapes that keep a cell as text in a spreadsheet: ="…" and a leading apostrophe. */
 function cleanCell(cell: string): string {
   const text = cell.trim();
-  return text[0] === "'" || text[0] === '=' ? text.replace(/^'(?=[=+\-@])|^="(.*)"$/, '$1') : text;
+  return text[0] === "'" || text[0] === '=' ? text.replace(/^'(?='*[=+\-@])|^="(.*)"$/, '$1') : text;
 }
 
 /** An unclosed quote that a later stray quote happens to close is valid CSV, and hides the rows in between. */

@@ -13,7 +13,8 @@ export interface TableSection {
 
 const DATE_DIGITS_PATTERN = /\d\D+\d|\d{5}/;
 const TOTAL_PATTERN = /^(grand |sub-? ?)?(totals?|totale|totaal|sum|summe|gesamt)\b/i;
-const SUBHEADING_PATTERN = /^((19|20)\d\d|#.*)$/;
+const YEAR_PATTERN = /^(19|20)\d\d$/;
+const COMMENT_PATTERN = /^(# |```)/;
 
 /** Separates the data rows from titles, headers, totals and year headings. */
 export function* splitSections(
@@ -67,8 +68,7 @@ function hasUnreadDates({ hasUnclosedQuote, text }: TableRow): boolean {
 
 function isSummaryRow({ cells }: TableRow): boolean {
   const firstValue = cells.find(Boolean) ?? '';
-  if (SUBHEADING_PATTERN.test(firstValue) && (firstValue[0] === '#' || cells.filter(Boolean).length === 1)) {
-    return !isStayLike(cells);
-  }
+  if (YEAR_PATTERN.test(firstValue) && cells.filter(Boolean).length === 1) return true;
+  if (COMMENT_PATTERN.test(firstValue)) return !isStayLike(cells);
   return cells.some((cell) => TOTAL_PATTERN.test(cell)) && !cells.some(parseDateCell);
 }

@@ -1,0 +1,1 @@
+export { ImportStaysScreen as default } from '../src/features/stay-import/import-stays-screen';
