@@ -1,5 +1,5 @@
+import { concatenateBytes } from '../../src/infrastructure/files/byte-arrays';
 import type { Cryptography } from '../../src/infrastructure/services/cryptography';
-import { concatenateBytes } from '../../test/fakes/fake-file-storage';
 
 interface BufferedCipher {
   update(bytes: Uint8Array): Promise<Uint8Array>;
@@ -34,4 +34,5 @@ export const browserCryptography: Cryptography = {
   createDecryptor: (key, iv) => createBufferedCipher('decrypt', key, iv),
   encodeBase64: (bytes) => bytes.toBase64(),
   decodeBase64: (text) => Uint8Array.fromBase64(text),
+  decodeUtf8: (bytes) => new TextDecoder().decode(bytes),
 };

@@ -7,6 +7,10 @@ function toUint8Array(buffer: Buffer): Uint8Array {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 }
 
+function toBuffer(bytes: Uint8Array): Buffer {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
 export const nodeCryptography: Cryptography = {
   generateId: () => randomUUID(),
   generateRandomBytes: async (byteCount) => toUint8Array(randomBytes(byteCount)),
@@ -27,6 +31,7 @@ export const nodeCryptography: Cryptography = {
       final: async (tag) => toUint8Array(decipher.setAuthTag(tag).final()),
     };
   },
-  encodeBase64: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64'),
+  encodeBase64: (bytes) => toBuffer(bytes).toString('base64'),
   decodeBase64: (text) => toUint8Array(Buffer.from(text, 'base64')),
+  decodeUtf8: (bytes) => toBuffer(bytes).toString('utf8'),
 };

@@ -23,5 +23,8 @@ export interface Cryptography {
   createEncryptor(key: Uint8Array, iv: Uint8Array): Encryptor;
   createDecryptor(key: Uint8Array, iv: Uint8Array): Decryptor;
   encodeBase64(bytes: Uint8Array): string;
+  /** Implementations differ on invalid `text`: some throw and some skip characters. */
   decodeBase64(text: string): Uint8Array;
+  /** Native on a phone, where the global `TextDecoder` is a polyfill that is too slow for large inputs. */
+  decodeUtf8(bytes: Uint8Array): string;
 }

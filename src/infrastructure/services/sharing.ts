@@ -7,6 +7,9 @@ export interface SharedFile {
 export interface Sharing {
   /** Resolves when the share sheet closes, whether or not the user saved the file. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Copies the file to a directory that the user picks. Null on iOS, whose share sheet has "Save to Files". */
+  /**
+   * Copies the file to a directory that the user picks, replacing a file of the same name. Null on iOS, whose share
+   * sheet has "Save to Files".
+   */
   saveToDevice: ((file: SharedFile) => Promise<'saved' | 'cancelled'>) | null;
 }

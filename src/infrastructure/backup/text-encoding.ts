@@ -1,0 +1,13 @@
+import { BackupError, decodeOrThrow } from '../../domain/backup/backup-error';
+import type { Cryptography } from '../services/cryptography';
+
+export function encodeUtf8(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+/** Accepts only padded, standard base64, so that every platform refuses the same input. */
+export function decodeStrictBase64(cryptography: Cryptography, text: string): Uint8Array {
+  const bytes = decodeOrThrow('base64 text', () => cryptography.decodeBase64(text));
+  if (cryptography.encodeBase64(bytes) !== text) throw new BackupError('undecryptable', 'base64 text is not canonical');
+  return bytes;
+}
