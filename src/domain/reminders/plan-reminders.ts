@@ -1,16 +1,13 @@
-import type { CalendarDate } from '../dates/calendar-date';
 import type { WallClockTime } from '../dates/time-zone';
 import type { TravelDocument } from '../documents/document';
 import { getReminderDates, isReminderUpcoming } from '../documents/reminder-dates';
 import type { Journal } from '../journal';
-import type { RuleInstance } from '../rules/rule-instance';
 import { type RuleStatus, isWorseStatus } from '../rules/rule-status';
-import { evaluateRule, findStatusChanges, getRuleTitle, listEnabledRules } from '../rules/rule-templates';
-import { formatDaysLeft } from '../rules/templates/counter-wording';
-import type { Stay } from '../stays/stay';
+import { listEnabledRules } from '../rules/rule-templates';
 import { getWorstStatus } from './notified-state';
 import type { DocumentReminder, PlannedReminder, ReminderPlan, RuleReminder } from './planned-reminder';
 import { buildReminderId } from './reminder-id';
+import { getRuleOutlook } from './rule-outlook';
 
 /** Derives every expected reminder from `journal`, which is the result of `applyElapsedReminders` at `now`. */
 export function planReminders(journal: Journal, now: Pick<WallClockTime, 'date' | 'hour'>): ReminderPlan {
@@ -28,16 +25,15 @@ export function planReminders(journal: Journal, now: Pick<WallClockTime, 'date' 
   const notifiedStatuses = new Map<string, RuleStatus>();
 
   for (const rule of listEnabledRules(journal.ruleInstances)) {
-    const ruleReminders = listRuleReminders(rule, journal.stays, now.date).filter(isUpcoming);
+    const { alert, reminders } = getRuleOutlook(rule, journal.stays, now.date);
+    const ruleReminders = reminders.filter(isUpcoming);
     upcoming.push(...ruleReminders);
 
-    const { status, summary } = evaluateRule(rule, journal.stays, { today: now.date });
+    const status = alert?.status ?? 'green';
     const notifiedStatus = getWorstStatus([rule.lastNotifiedState]);
     notifiedStatuses.set(rule.id, isWorseStatus(notifiedStatus, status) ? status : notifiedStatus);
     const isDueLaterToday = ruleReminders.some((reminder) => reminder.date === now.date && reminder.status === status);
-    if (status !== 'green' && isWorseStatus(status, notifiedStatus) && !isDueLaterToday) {
-      alerts.push(buildRuleReminder(rule, { date: now.date, status, summary, countryCode: null }));
-    }
+    if (alert && isWorseStatus(status, notifiedStatus) && !isDueLaterToday) alerts.push(alert);
   }
 
   upcoming.push(...journal.documents.flatMap(listDocumentReminders).filter(isUpcoming));
@@ -55,23 +51,4 @@ function listDocumentReminders(travelDocument: TravelDocument): DocumentReminder
     documentTitle,
     offsetDays,
   }));
-}
-
-function listRuleReminders(rule: RuleInstance, stays: readonly Stay[], today: CalendarDate): RuleReminder[] {
-  return findStatusChanges(rule, stays, { today }).map(({ stay, date, status, remainingDayCount }) =>
-    buildRuleReminder(rule, {
-      date,
-      status,
-      summary: formatDaysLeft(remainingDayCount),
-      countryCode: stay.countryCode,
-    }),
-  );
-}
-
-function buildRuleReminder(
-  rule: RuleInstance,
-  fields: Pick<RuleReminder, 'date' | 'status' | 'summary' | 'countryCode'>,
-): RuleReminder {
-  const id = buildReminderId({ sourceType: 'rule', sourceId: rule.id, date: fields.date, threshold: fields.status });
-  return { ...fields, id, sourceType: 'rule', sourceId: rule.id, ruleTitle: getRuleTitle(rule) };
 }

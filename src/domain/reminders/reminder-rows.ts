@@ -32,6 +32,7 @@ export function applyElapsedReminders(journal: Journal, timestamp: number, canDe
     const deliveredStates = deliveredRows
       .filter(({ sourceType, sourceId }) => sourceType === 'rule' && sourceId === rule.id)
       .map(({ id }) => parseReminderId(id)?.threshold);
+    if (deliveredStates.length === 0) return rule;
     const worstStatus = getWorstStatus([rule.lastNotifiedState, ...deliveredStates]);
     return { ...rule, lastNotifiedState: toNotifiedState(worstStatus) };
   });
