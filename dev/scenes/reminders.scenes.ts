@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     path: '/settings',
     journal: 'sample',
     notificationPermission: 'denied',
-    prepare: (page) => scrollToText(page, 'Allow them in your phone’s settings'),
+    prepare: (page) => scrollToText(page, 'Allow in phone settings'),
   },
   {
     name: 'reminders-settings-android-backlog',
@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await updateScheduler(page, { pausesUnusedApps: true });
       await press(page, 'Settings');
-      await scrollToText(page, /21 more will follow/);
+      await scrollToText(page, 'Next 60 reminders scheduled');
     },
   },
   {
@@ -74,6 +74,13 @@ export const scenes: Scene[] = [
       ruleInstances: [buildSchengenRule()],
     },
     prepare: (page) => scrollToText(page, /^They arrive around/),
+  },
+  {
+    name: 'reminders-rule-denied',
+    path: RULE_PATH,
+    journal: 'sample',
+    notificationPermission: 'denied',
+    prepare: (page) => scrollToText(page, /^They arrive only/),
   },
   {
     name: 'reminders-rule-empty',

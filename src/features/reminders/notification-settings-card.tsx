@@ -5,7 +5,7 @@ import { useJournal } from '../../application/journal-store';
 import { doesSystemPauseUnusedApps, openSystemSettings } from '../../application/reminders/notification-permission';
 import { useReminderState } from '../../application/reminders/reminder-store';
 import type { Reminder } from '../../domain/reminders/reminder';
-import { formatCount, formatNumber } from '../../domain/text/format-quantity';
+import { formatCount } from '../../domain/text/format-quantity';
 import { Badge } from '../../shared/components/badge';
 import { ListCard } from '../../shared/components/card';
 import { ListRow } from '../../shared/components/list-row';
@@ -13,8 +13,8 @@ import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { SYSTEM_SETTINGS_ERROR, usePermissionAction } from './use-permission-action';
 
 const OFF_SUBTITLES = {
-  denied: 'Allow them in your phone’s settings',
-  undetermined: 'Allow them to get reminders',
+  denied: 'Allow in phone settings',
+  undetermined: 'Allow to get reminders',
 };
 
 export function NotificationSettingsCard(): ReactElement {
@@ -39,7 +39,7 @@ export function NotificationSettingsCard(): ReactElement {
         <ListRow
           icon="hourglass"
           title="Keep reminders working"
-          subtitle="Android stops reminders from apps you haven’t opened for months. In App info, turn off “Pause app activity if unused”."
+          subtitle="Turn off “Pause app activity if unused”, or Android may stop them after a few months"
           onPress={openSettings.run}
         />
       )}
@@ -53,6 +53,5 @@ function formatScheduledCount(rows: readonly Reminder[], upcomingCount: number):
   const scheduledCount = rows.filter(({ status }) => status === 'scheduled').length;
   if (scheduledCount === 0) return 'No reminders scheduled';
   const scheduledText = `${formatCount(scheduledCount, 'reminder')} scheduled`;
-  if (upcomingCount <= scheduledCount) return scheduledText;
-  return `${scheduledText}. ${formatNumber(upcomingCount - scheduledCount)} more will follow as you use Daymark.`;
+  return upcomingCount > scheduledCount ? `Next ${scheduledText}` : scheduledText;
 }

@@ -27,7 +27,7 @@ describe('RemindersOffBanner', () => {
   test('opens the system settings', async () => {
     const services = await renderWithScheduler('/', { permissionStatus: 'denied' }, { documents: [visa] });
 
-    await press('Open phone settings');
+    await press('Open settings');
 
     expect(services.systemActions.appSettingsOpenCount).toBe(1);
   });
@@ -55,7 +55,7 @@ describe('RemindersOffBanner', () => {
   test('shows the prompt again while the system allows it', async () => {
     const services = await renderWithScheduler('/', { permissionStatus: 'undetermined' }, { documents: [visa] });
 
-    await press('Allow notifications');
+    await press('Allow');
 
     expect(services.reminderScheduler.getScheduled()).toHaveLength(2);
   });
@@ -67,9 +67,9 @@ describe('NotificationSettingsCard', () => {
   test.each([
     ['No reminders scheduled', {}, []],
     ['2 reminders scheduled', {}, [visa]],
-    ['60 reminders scheduled. 21 more will follow as you use Daymark.', {}, manyDocuments],
+    ['Next 60 reminders scheduled', {}, manyDocuments],
     ['Couldn’t set 2 reminders. Reopen Daymark to try again.', { isFailing: true }, [visa]],
-    ['Allow them in your phone’s settings', { permissionStatus: 'denied' }, [visa]],
+    ['Allow in phone settings', { permissionStatus: 'denied' }, [visa]],
   ])('shows "%s"', async (expectedText, schedulerState, documents) => {
     await renderWithScheduler('/settings', schedulerState, { documents });
 
@@ -105,6 +105,14 @@ describe('UpcomingRuleReminders', () => {
     expect(screen.getAllByText('If you’re in Portugal')).toHaveLength(2);
     expect(screen.getByText('Sun 21 Mar')).toBeOnTheScreen();
     expect(screen.getByText('Wed 31 Mar')).toBeOnTheScreen();
+  });
+
+  test('does not promise delivery without permission', async () => {
+    const stays = [buildStay('PT', '2027-01-01', null)];
+
+    await renderWithScheduler('/rule/schengen_90_180', { permissionStatus: 'denied' }, { stays, ruleInstances });
+
+    expect(screen.getByText('They arrive only if you allow notifications.')).toBeOnTheScreen();
   });
 
   test('explains when a reminder is set while there is none', async () => {

@@ -16,8 +16,7 @@ export function RemindersOffBanner(): ReactElement | null {
       tone="warning"
       icon="bellOff"
       title="Reminders are off"
-      message="Allow notifications to be warned before a document expires or your days run out."
-      actions={[{ label: canPrompt ? 'Allow notifications' : 'Open phone settings', onPress: changePermission }]}
+      actions={[{ label: canPrompt ? 'Allow' : 'Open settings', onPress: changePermission }]}
     />
   );
 }

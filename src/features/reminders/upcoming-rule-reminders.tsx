@@ -18,6 +18,7 @@ const MAX_ROW_COUNT = 8;
 export function UpcomingRuleReminders({ ruleId }: { ruleId: string }): ReactElement | null {
   const today = useToday();
   const plan = useReminderState((state) => state.plan);
+  const isGranted = useReminderState((state) => state.permissionStatus === 'granted');
   if (!plan) return null;
 
   const reminders = plan.upcoming.filter(
@@ -25,6 +26,9 @@ export function UpcomingRuleReminders({ ruleId }: { ruleId: string }): ReactElem
   );
   const hiddenCount = reminders.length - MAX_ROW_COUNT;
   const hiddenText = hiddenCount > 0 ? `And ${formatCount(hiddenCount, 'later reminder')}. ` : '';
+  const deliveryText = isGranted
+    ? `They arrive around ${REMINDER_HOUR}:00, even when Daymark is closed.`
+    : 'They arrive only if you allow notifications.';
 
   return (
     <Section title="Upcoming reminders" variant="label">
@@ -42,7 +46,7 @@ export function UpcomingRuleReminders({ ruleId }: { ruleId: string }): ReactElem
       )}
       <Text variant="caption" color="textTertiary">
         {reminders.length > 0
-          ? `${hiddenText}They arrive around ${REMINDER_HOUR}:00, even when Daymark is closed.`
+          ? hiddenText + deliveryText
           : 'None for now. One is set whenever a current or planned stay nears the limit.'}
       </Text>
     </Section>
