@@ -81,6 +81,16 @@ test('saves a city that was typed but not confirmed', async () => {
   expect((await readStays(services))[0].cities).toEqual(['Rome']);
 });
 
+test('splits typed cities at semicolons and skips those already listed', async () => {
+  const services = await renderStoredStay({ cities: ['Forlì'] });
+  await press('Add city');
+  await typeText('City', 'forli; Rome;');
+
+  await press('Save');
+
+  expect((await readStays(services))[0].cities).toEqual(['Forlì', 'Rome']);
+});
+
 test('removes a city when its chip is pressed', async () => {
   const services = await renderStoredStay({ cities: ['Rome', 'Naples'] });
   await press('Remove Rome');

@@ -11,7 +11,7 @@ export interface StayForm {
   draft: Stay;
   /** The text of the city input, which has not become a chip yet. */
   cityText: string;
-  /** What Save stores: `draft`, with `cityText` as one more city. */
+  /** What Save stores: `draft`, with `cityText` added to its cities. */
   stay: Stay;
   errors: FieldErrors<StayFields>;
   hasChanges: boolean;
@@ -24,7 +24,7 @@ export function useStayForm(initialStay: Stay, isNew: boolean): StayForm {
   const today = useToday();
   const [draft, setDraft] = useState(initialStay);
   const [cityText, setCityText] = useState('');
-  const stay = { ...draft, cities: appendCity(draft.cities, cityText) };
+  const stay = { ...draft, cities: appendCities(draft.cities, cityText) };
 
   function updateDraft(changes: Partial<StayFields>): void {
     setDraft((current) => {
@@ -49,8 +49,11 @@ export function useStayForm(initialStay: Stay, isNew: boolean): StayForm {
   };
 }
 
-function appendCity(cities: string[], text: string): string[] {
-  const city = text.trim();
-  const isListed = (): boolean => cities.some((other) => normalizeText(other) === normalizeText(city));
-  return city === '' || isListed() ? cities : [...cities, city];
+/** A semicolon separates cities, as it does in the travel history report. A city that is already listed is skipped. */
+function appendCities(cities: string[], text: string): string[] {
+  const result = [...cities];
+  for (const city of text.split(';').map((part) => part.trim())) {
+    if (city !== '' && !result.some((other) => normalizeText(other) === normalizeText(city))) result.push(city);
+  }
+  return result;
 }

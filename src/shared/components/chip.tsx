@@ -87,7 +87,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   chip: {
     minHeight: 36,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
