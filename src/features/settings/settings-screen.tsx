@@ -30,14 +30,15 @@ export function SettingsScreen(): ReactElement {
             icon="table"
             title="Import stays"
             subtitle="From a spreadsheet or pasted text"
-            onPress={() => router.push('/import-stays')}
+            onPress={() => router.navigate('/import-stays')}
           />
           <ListRow icon="trash" title="Delete all data" isDestructive onPress={() => setIsEraseDialogOpen(true)} />
         </ListCard>
       </Section>
       <Section title="About" variant="label">
         <ListCard>
-          <ListRow icon="info" title="Privacy and disclaimer" onPress={() => router.push('/settings/privacy')} />
+          <ListRow icon="info" title="Privacy and disclaimer" onPress={() => router.navigate('/settings/privacy')} />
+          <ListRow icon="file" title="Open-source licences" onPress={() => router.navigate('/settings/licenses')} />
         </ListCard>
       </Section>
       <Text variant="numeric" color="textTertiary" align="center">
