@@ -1,0 +1,1 @@
+export { redirectExternalLink as redirectSystemPath } from '../src/features/lock/redirect-external-link';
