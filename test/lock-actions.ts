@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { TEST_PIN, enableTestLock } from './node/enable-test-lock';
 import { createTestServices } from './node/create-test-services';
+import { TEST_PIN, enableTestLock } from './node/enable-test-lock';
 import { advanceTimers, launchApp } from './render-app';
-import { press } from './user-actions';
+import { press, typeText } from './user-actions';
 
 export { TEST_PIN, WRONG_PIN, enableTestLock } from './node/enable-test-lock';
 
@@ -43,6 +43,6 @@ export async function leaveApp(services, durationMs) {
 /** Deletes all data from the Settings screen, which must be open. The app is then at first run. */
 export async function deleteAllData() {
   await press('Delete all data');
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+  await typeText('Type DELETE to confirm', 'DELETE');
   await press('Delete everything');
 }

@@ -39,3 +39,18 @@ export async function enterPin(page: Page, pin = PREVIEW_PIN): Promise<void> {
   await press(page, 'Submit PIN');
   await page.getByRole('img', { name: `${pin.length} digits entered` }).waitFor({ state: 'detached' });
 }
+
+/** Enrols a biometric that never matches, and returns to the app so that it notices. */
+export async function enrollBiometrics(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.previewServices.biometrics.outcome = 'no-match';
+    window.previewServices.appLifecycle.setState('inactive');
+  });
+  await page.evaluate(() => window.previewServices.appLifecycle.setState('active'));
+}
+
+export async function failSecureStorage(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.previewServices.secureStorage.isFailing = true;
+  });
+}

@@ -2,6 +2,7 @@ import { EMPTY_JOURNAL } from '../../domain/journal';
 import { STORAGE_DIRECTORIES, type StorageDirectory } from '../../infrastructure/services/file-storage';
 import type { Application } from '../application';
 import { getJournalStore } from '../journal-store';
+import { getReminderStore } from '../reminders/reminder-store';
 import { ERASE_MARKER, clearEraseRequest } from './erase-request';
 
 export class IncompleteEraseError extends Error {}
@@ -28,6 +29,7 @@ export async function deleteStoredData(application: Application): Promise<void> 
 async function deleteJournal(application: Application): Promise<void> {
   await application.database.close();
   getJournalStore(application).setState(EMPTY_JOURNAL, true);
+  getReminderStore(application).setState({ plan: null });
   await application.services.databaseDriver.deleteDatabase();
 }
 

@@ -12,10 +12,14 @@ interface BackgroundStart {
   isCausedBySystemUi: boolean;
 }
 
+function lockApp(application: Application): void {
+  getLockStore(application).setState({ isAuthenticated: false, isBiometricPromptDue: true });
+  cancelPinConfirmation(application);
+}
+
 /** Locks the app once it has been in the background for the timeout. Returns a function that stops it. */
 export function watchAppLifecycle(application: Application): () => void {
   const { appLifecycle, clock } = application.services;
-  const store = getLockStore(application);
   let backgroundStart: BackgroundStart | null = null;
 
   function lockIfExpired({ timestamp, monotonicMs, isCausedBySystemUi }: BackgroundStart): void {
@@ -25,8 +29,7 @@ export function watchAppLifecycle(application: Application): () => void {
       isCausedBySystemUi,
     };
     if (hasBackgroundTimeoutExpired(interval, getJournal(application).settings.lockTimeoutSec)) {
-      store.setState({ isAuthenticated: false, isBiometricPromptDue: true });
-      cancelPinConfirmation(application);
+      lockApp(application);
     }
   }
 
@@ -45,5 +48,10 @@ export function watchAppLifecycle(application: Application): () => void {
   }
 
   handleStateChange(appLifecycle.getState());
-  return appLifecycle.subscribe(handleStateChange);
+  const unsubscribe = appLifecycle.subscribe(handleStateChange);
+  return () => {
+    unsubscribe();
+    // No timeout is measured from here on, for example while the error boundary replaces the app.
+    lockApp(application);
+  };
 }

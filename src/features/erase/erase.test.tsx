@@ -1,8 +1,14 @@
-import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildStay } from '../../../test/fakes/builders';
-import { deleteAllData, enableTestLock, renderLockedApp, renderUnlockedApp } from '../../../test/lock-actions';
+import {
+  deleteAllData,
+  enableTestLock,
+  leaveApp,
+  renderLockedApp,
+  renderUnlockedApp,
+} from '../../../test/lock-actions';
 import { createTestServices } from '../../../test/node/create-test-services';
 import { advanceTimers, launchApp, renderApp } from '../../../test/render-app';
 import { press, typeText } from '../../../test/user-actions';
@@ -65,6 +71,20 @@ test('erases from the lock screen when secure storage has lost the PIN', async (
   await eraseFromLockScreen();
 
   expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+});
+
+test('discards an unsaved form that was open beneath the lock', async () => {
+  const services = await renderUnlockedApp({ url: '/document/new' });
+  await typeText('Title', 'Work visa');
+  await leaveApp(services, 600_000);
+  expect(services.fileStorage.files.size).toBe(1);
+
+  await press('Forgot your PIN?');
+  await eraseFromLockScreen();
+  await press('I understand');
+
+  expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(services.fileStorage.files.size).toBe(0);
 });
 
 test('shows no screen of the journal after a failed erase', async () => {

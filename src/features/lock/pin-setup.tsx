@@ -42,7 +42,7 @@ export function PinSetup({ title, onSave, onClose }: PinSetupProps): ReactElemen
           hint={
             firstPin === null
               ? `Use ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits.`
-              : 'If you forget it, the only way back in is to erase all data.'
+              : 'A forgotten PIN can’t be recovered.'
           }
           error={hasMismatch ? MISMATCH_ERROR : undefined}
           onSubmit={submitPin}
