@@ -9,10 +9,12 @@ import {
   getRuleTitle,
 } from '../rules/rule-templates';
 import { type Stay, isPlannedStay } from '../stays/stay';
+import { selectRelevantStays } from './relevant-stays';
 import { describeRequiredExit, describeTrip } from './stay-wording';
 
-export interface RuleVerdict {
+interface RuleVerdict {
   rule: RuleInstance;
+  relevantStays: readonly Stay[];
   verdict: StayVerdict;
 }
 
@@ -36,11 +38,14 @@ export function listPlannedStays(
 ): PlannedStay[] {
   const plannedStays = stays.filter((stay) => isPlannedStay(stay, today));
   if (plannedStays.length === 0) return [];
-  const results = enabledRules.map((rule) => ({ rule, verdicts: getPlannedStayVerdicts(rule, stays, { today }) }));
+  const results = enabledRules.map((rule) => {
+    const relevantStays = selectRelevantStays(rule, stays, today);
+    return { rule, relevantStays, verdicts: getPlannedStayVerdicts(rule, relevantStays, { today }) };
+  });
   return plannedStays.map((stay) => {
-    const ruleVerdicts = results.flatMap(({ rule, verdicts }) => {
+    const ruleVerdicts = results.flatMap(({ rule, relevantStays, verdicts }) => {
       const verdict = verdicts.get(stay.id);
-      return verdict ? { rule, verdict } : [];
+      return verdict ? { rule, relevantStays, verdict } : [];
     });
     if (ruleVerdicts.length === 0) return { stay, status: null, ruleVerdicts };
     const goesOver = ruleVerdicts.some(({ verdict }) => verdict.kind === 'goes_over');
@@ -51,7 +56,6 @@ export function listPlannedStays(
 /** Explains the status: each limit that the stay exceeds or, when it fits, the conditions on which it does. */
 export function getPlannedStayNotes(
   { stay, status, ruleVerdicts }: PlannedStay,
-  stays: readonly Stay[],
   today: CalendarDate,
 ): PlannedStayNote[] {
   if (status === 'goes_over') {
@@ -65,7 +69,7 @@ export function getPlannedStayNotes(
   const notes: PlannedStayNote[] = [];
   const verdicts = ruleVerdicts.map(({ verdict }) => verdict);
   const [requiredExit] = ruleVerdicts
-    .flatMap(({ rule }) => findRequiredExit(rule, stays, stay, { today }) ?? [])
+    .flatMap(({ rule, relevantStays }) => findRequiredExit(rule, relevantStays, stay, { today }) ?? [])
     .sort((first, second) => first.exitDate.localeCompare(second.exitDate));
   if (requiredExit) notes.push({ kind: 'fits', text: describeRequiredExit(requiredExit, today) });
 

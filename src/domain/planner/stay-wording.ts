@@ -26,13 +26,12 @@ export function describeRequiredExit({ ongoingStay, exitDate }: RequiredExit, to
   return `Leave ${getCountryNameInSentence(ongoingStay.countryCode)} ${deadline} for this trip to fit.`;
 }
 
-/** Returns the stays without an exit date that `rule` counts. Forecasts and verdicts have to assume their length. */
-export function listOpenStays(rule: RuleInstance, stays: readonly Stay[]): Stay[] {
-  return stays.filter((stay) => stay.exitDate === null && isStayCounted(rule, stay));
-}
-
-/** Returns a clause such as "you leave Portugal today", or null when `openStays` is empty. */
-export function describeAssumption(openStays: readonly Stay[], today: CalendarDate): string | null {
+/**
+ * Returns what forecasts and verdicts assume about the stays without an exit date that `rule` counts, as a clause such
+ * as "you leave Portugal today". Returns null when there is no such stay.
+ */
+export function describeAssumption(rule: RuleInstance, stays: readonly Stay[], today: CalendarDate): string | null {
+  const openStays = stays.filter((stay) => stay.exitDate === null && isStayCounted(rule, stay));
   const [plannedStay, ...otherPlannedStays] = openStays.filter((stay) => isPlannedStay(stay, today));
   const ongoingCountryNames = new Set(
     openStays.filter((stay) => !isPlannedStay(stay, today)).map((stay) => getCountryNameInSentence(stay.countryCode)),

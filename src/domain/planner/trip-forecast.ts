@@ -5,10 +5,12 @@ import {
   addYears,
   countDays,
   getDayDifference,
+  getLaterDate,
 } from '../dates/calendar-date';
 import type { RuleInstance } from '../rules/rule-instance';
 import { forecastRule } from '../rules/rule-templates';
-import type { Stay } from '../stays/stay';
+import { areStaysOverlapping } from '../stays/overlaps';
+import { type Stay, getEffectiveExitDate, isPlannedStay } from '../stays/stay';
 
 /** The longest allowed stay for each entry date from `startDate` to `endDate`. */
 export interface TripForecast extends DateRange {
@@ -43,6 +45,42 @@ export function findEarliestEntryDate(
     (maxStayDayCount, index) => index >= fromIndex && maxStayDayCount >= tripDayCount,
   );
   return entryIndex < 0 ? null : addDays(forecast.startDate, entryIndex);
+}
+
+/** Like `findEarliestEntryDate`, but skips each date on which the trip would overlap one of `stays`. */
+export function findEarliestSeparateEntryDate(
+  forecast: TripForecast,
+  tripDayCount: number,
+  stays: readonly Stay[],
+  today: CalendarDate,
+): CalendarDate | null {
+  let entryDate = findEarliestEntryDate(forecast, tripDayCount);
+  while (entryDate !== null) {
+    const overlappingStay = findOverlappingStay(stays, entryDate, tripDayCount, today);
+    if (!overlappingStay) break;
+    const fromDate = getLaterDate(getEffectiveExitDate(overlappingStay, today), addDays(entryDate, 1));
+    entryDate = findEarliestEntryDate(forecast, tripDayCount, fromDate);
+  }
+  return entryDate;
+}
+
+/** Returns the first of `stays` that the trip overlaps. An ongoing stay is skipped, because it is assumed to end today. */
+export function findOverlappingStay(
+  stays: readonly Stay[],
+  entryDate: CalendarDate,
+  tripDayCount: number,
+  today: CalendarDate,
+): Stay | undefined {
+  const trip = { entryDate, exitDate: getExitDate(entryDate, tripDayCount) };
+  return stays.find(
+    (stay) => areStaysOverlapping(trip, stay, today) && (stay.exitDate !== null || isPlannedStay(stay, today)),
+  );
+}
+
+/** Returns the length of the longest stay that can start within `range`. */
+export function getLongestDayCount(forecast: TripForecast, range: DateRange = forecast): number {
+  const startIndex = Math.max(0, getDayDifference(forecast.startDate, range.startDate));
+  return Math.max(0, ...forecast.maxStayDayCounts.slice(startIndex, countDays(forecast.startDate, range.endDate)));
 }
 
 export function getExitDate(entryDate: CalendarDate, tripDayCount: number): CalendarDate {

@@ -2,16 +2,27 @@ import { type CalendarDate, addDays } from '../dates/calendar-date';
 import { formatShortDate, formatWeekday } from '../dates/format-date';
 import type { RuleInstance } from '../rules/rule-instance';
 import { getRuleCountryCodes, getStayVerdict } from '../rules/rule-templates';
-import { type Stay, getEffectiveExitDate } from '../stays/stay';
+import type { Stay } from '../stays/stay';
 import { formatCount } from '../text/format-quantity';
-import { describeTrip } from './stay-wording';
-import { type TripForecast, findEarliestEntryDate, getExitDate, getMaxStayDayCount } from './trip-forecast';
+import { selectRelevantStays } from './relevant-stays';
+import { describeAssumption, describeTrip } from './stay-wording';
+import {
+  type TripForecast,
+  createTripForecast,
+  findEarliestEntryDate,
+  findOverlappingStay,
+  getExitDate,
+  getMaxStayDayCount,
+} from './trip-forecast';
 
 export interface PlannerContext {
   rule: RuleInstance;
+  /** The stays that can affect `forecast`, and every later one. */
   stays: readonly Stay[];
   today: CalendarDate;
   forecast: TripForecast;
+  /** A clause such as "you leave Portugal today". */
+  assumption: string | null;
 }
 
 /** The planner's answer for one entry date. */
@@ -20,6 +31,16 @@ export type TripOption = { entryDate: CalendarDate; headline: string; detail: st
   /** `nextEntryDate` is the first later date that allows the trip. */
   | { isAllowed: false; nextEntryDate: CalendarDate | null }
 );
+
+export function createPlannerContext(
+  rule: RuleInstance,
+  allStays: readonly Stay[],
+  today: CalendarDate,
+): PlannerContext {
+  const stays = selectRelevantStays(rule, allStays, today);
+  const assumption = describeAssumption(rule, stays, today);
+  return { rule, stays, today, assumption, forecast: createTripForecast(rule, stays, today) };
+}
 
 /** "Mon 8 Feb" or "Sat 1 Jan 2028" */
 export function formatTravelDate(date: CalendarDate, today: CalendarDate): string {
@@ -52,9 +73,7 @@ export function getTripOption(
   }
 
   const exitDate = getExitDate(entryDate, tripDayCount ?? maxStayDayCount);
-  const overlappingStay = stays.find(
-    (stay) => stay.entryDate < exitDate && getEffectiveExitDate(stay, today) > entryDate,
-  );
+  const overlappingStay = findOverlappingStay(stays, entryDate, tripDayCount ?? maxStayDayCount, today);
   const sentences = [`Until ${formatTravelDate(exitDate, today)}.`];
   if (exitDate < lastAllowedDate) sentences.push(`You could stay until ${formatShortDate(lastAllowedDate, today)}.`);
   if (overlappingStay) sentences.push(`It overlaps your ${describeTrip(overlappingStay, today)}.`);

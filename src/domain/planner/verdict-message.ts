@@ -1,18 +1,21 @@
-import { type CalendarDate, countDays } from '../dates/calendar-date';
+import { type CalendarDate, getEarlierDate } from '../dates/calendar-date';
 import { formatShortDate } from '../dates/format-date';
 import type { RuleInstance } from '../rules/rule-instance';
 import {
   type StayVerdict,
   findRequiredExit,
+  forecastRule,
   getOverLimitPhrase,
   getRuleTitle,
   getStayVerdict,
+  isStayCounted,
 } from '../rules/rule-templates';
 import { lowercaseFirst } from '../rules/templates/counter-wording';
 import { type Stay, countStayDays, isPlannedStay } from '../stays/stay';
 import { formatCount } from '../text/format-quantity';
-import { describeAssumption, describeRequiredExit, describeTrip, listOpenStays } from './stay-wording';
-import { createTripForecast, findEarliestEntryDate, getExitDate, getMaxStayDayCount } from './trip-forecast';
+import { selectRelevantStays } from './relevant-stays';
+import { describeAssumption, describeRequiredExit, describeTrip } from './stay-wording';
+import { createTripForecast, findEarliestSeparateEntryDate, getExitDate } from './trip-forecast';
 
 export interface VerdictMessage {
   ruleId: string;
@@ -23,7 +26,7 @@ export interface VerdictMessage {
 
 interface VerdictContext {
   rule: RuleInstance;
-  /** The journal without the stored version of `draft`. */
+  /** The relevant stays, without the stored version of `draft`. */
   otherStays: readonly Stay[];
   draft: Stay;
   today: CalendarDate;
@@ -36,8 +39,10 @@ export function getVerdictMessages(
   draft: Stay,
   today: CalendarDate,
 ): VerdictMessage[] {
-  const otherStays = stays.filter((stay) => stay.id !== draft.id);
+  const fromDate = getEarlierDate(draft.entryDate, today);
   return enabledRules.flatMap((rule) => {
+    if (!isStayCounted(rule, draft)) return [];
+    const otherStays = selectRelevantStays(rule, stays, fromDate).filter((stay) => stay.id !== draft.id);
     const verdict = getStayVerdict(rule, otherStays, draft, { today });
     if (!verdict) return [];
     const context = { rule, otherStays, draft, today };
@@ -84,13 +89,13 @@ function describeRemedy(context: VerdictContext): (string | null)[] {
 }
 
 /** Suggests an earlier exit and a later start, where they are not in the past. */
-function describeAlternativeDates({ rule, otherStays, draft, today }: VerdictContext): string | null {
+function describeAlternativeDates(context: VerdictContext): string | null {
+  const { rule, otherStays, draft, today } = context;
   const { entryDate, exitDate } = draft;
   if (exitDate !== null && exitDate < today) return null;
-  const forecast = createTripForecast(rule, otherStays, today, entryDate);
-  const lastAllowedDate = getExitDate(entryDate, getMaxStayDayCount(forecast, entryDate) ?? 0);
-  const laterEntryDate =
-    entryDate < today ? null : findEarliestEntryDate(forecast, countDays(entryDate, exitDate ?? entryDate));
+  const [maxStayDayCount = 0] = forecastRule(rule, otherStays, { today, startDate: entryDate, dayCount: 1 });
+  const lastAllowedDate = getExitDate(entryDate, maxStayDayCount);
+  const laterEntryDate = entryDate < today ? null : findLaterEntryDate(context);
 
   const laterStart = laterEntryDate && `on ${formatShortDate(laterEntryDate, today)}`;
   if (lastAllowedDate < entryDate || lastAllowedDate < today)
@@ -98,7 +103,12 @@ function describeAlternativeDates({ rule, otherStays, draft, today }: VerdictCon
   return `To fit, leave by ${formatShortDate(lastAllowedDate, today)}${laterStart ? ` or start ${laterStart}` : ''}.`;
 }
 
+function findLaterEntryDate({ rule, otherStays, draft, today }: VerdictContext): CalendarDate | null {
+  const forecast = createTripForecast(rule, otherStays, today, draft.entryDate);
+  return findEarliestSeparateEntryDate(forecast, countStayDays(draft, today), otherStays, today);
+}
+
 function describeOpenStays({ rule, otherStays, draft, today }: VerdictContext): string | null {
   const endsBeforeToday = draft.exitDate !== null && draft.exitDate < today;
-  return endsBeforeToday ? null : describeAssumption(listOpenStays(rule, otherStays), today);
+  return endsBeforeToday ? null : describeAssumption(rule, otherStays, today);
 }

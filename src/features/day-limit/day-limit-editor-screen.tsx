@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useApplication } from '../../application/application';
 import { getJournal } from '../../application/journal-store';
 import { Button } from '../../shared/components/button';
+import { Disclaimer } from '../../shared/components/disclaimer';
 import { EmptyState } from '../../shared/components/empty-state';
 import { IconCircle } from '../../shared/components/icon';
 import { StackScreen } from '../../shared/layout/stack-screen';
@@ -26,6 +27,7 @@ export function DayLimitEditorScreen(): ReactElement {
       >
         <Button label="See your rules" onPress={() => router.dismissTo('/rules')} />
       </EmptyState>
+      <Disclaimer />
     </StackScreen>
   );
 }

@@ -1,8 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import type { CalendarDate } from '../../domain/dates/calendar-date';
-import { type TripForecast, findEarliestEntryDate, getExitDate } from '../../domain/planner/trip-forecast';
-import { formatTravelDate } from '../../domain/planner/trip-option';
+import { describeTrip } from '../../domain/planner/stay-wording';
+import {
+  findEarliestEntryDate,
+  findEarliestSeparateEntryDate,
+  findOverlappingStay,
+  getExitDate,
+  getLongestDayCount,
+} from '../../domain/planner/trip-forecast';
+import { type PlannerContext, formatTravelDate } from '../../domain/planner/trip-option';
 import { formatCount } from '../../domain/text/format-quantity';
 import { parseWholeNumber } from '../../domain/text/parse-whole-number';
 import { Button } from '../../shared/components/button';
@@ -15,31 +22,20 @@ const DEFAULT_DAY_COUNT = 14;
 
 const LENGTH_OPTIONS: readonly Option<number>[] = [7, 14, 30, 60, 90].map((value) => ({ value, label: String(value) }));
 
-interface FindDatesSheetProps {
-  forecast: TripForecast;
-  today: CalendarDate;
-  /** A clause such as "you leave Portugal today". */
-  assumption: string | null;
-  initialDayCount: number | null;
+interface SearchProps {
+  context: PlannerContext;
   onShowTrip: (entryDate: CalendarDate, tripDayCount: number) => void;
+}
+
+interface FindDatesSheetProps extends SearchProps {
+  initialDayCount: number | null;
   onClose: () => void;
 }
 
-export function FindDatesSheet({
-  forecast,
-  today,
-  assumption,
-  initialDayCount,
-  onShowTrip,
-  onClose,
-}: FindDatesSheetProps): ReactElement {
+export function FindDatesSheet({ initialDayCount, onClose, ...searchProps }: FindDatesSheetProps): ReactElement {
   const [dayCountText, setDayCountText] = useState(String(initialDayCount ?? DEFAULT_DAY_COUNT));
   const tripDayCount = parseWholeNumber(dayCountText);
   const isValid = tripDayCount >= 1;
-  const entryDate = isValid ? findEarliestEntryDate(forecast, tripDayCount) : null;
-  const condition = assumption ? `, if ${assumption}` : '';
-  const longestDayCount = Math.max(...forecast.maxStayDayCounts);
-
   return (
     <Sheet title="Find dates for a trip" onClose={onClose}>
       <TextField
@@ -57,29 +53,53 @@ export function FindDatesSheet({
         value={tripDayCount}
         onChange={(dayCount) => setDayCountText(String(dayCount))}
       />
-      {entryDate && (
-        <Notice
-          tone="primary"
-          title={`Earliest start: ${entryDate === today ? 'today' : formatTravelDate(entryDate, today)}`}
-          message={`Your last day is ${formatTravelDate(getExitDate(entryDate, tripDayCount), today)}.${assumption ? ` This assumes ${assumption}.` : ''}`}
-        />
-      )}
-      {isValid && !entryDate && (
+      {isValid && <SearchResult {...searchProps} tripDayCount={tripDayCount} />}
+    </Sheet>
+  );
+}
+
+function SearchResult({ context, tripDayCount, onShowTrip }: SearchProps & { tripDayCount: number }): ReactElement {
+  const { forecast, stays, today, assumption } = context;
+  const assumptionText = assumption ? ` This assumes ${assumption}.` : '';
+  const entryDate = findEarliestEntryDate(forecast, tripDayCount);
+  if (entryDate === null) {
+    const longestDayCount = getLongestDayCount(forecast);
+    const reason =
+      longestDayCount > 0
+        ? `The longest trip that fits is ${formatCount(longestDayCount, 'day')}.`
+        : 'Your stays use every day this rule allows.';
+    return <Notice tone="warning" title="No dates in the next 12 months" message={reason + assumptionText} />;
+  }
+
+  const overlappingStay = findOverlappingStay(stays, entryDate, tripDayCount, today);
+  const separateEntryDate = overlappingStay && findEarliestSeparateEntryDate(forecast, tripDayCount, stays, today);
+  return (
+    <>
+      <Notice
+        tone="primary"
+        title={`Earliest start: ${entryDate === today ? 'today' : formatTravelDate(entryDate, today)}`}
+        message={`Your last day is ${formatTravelDate(getExitDate(entryDate, tripDayCount), today)}.${assumptionText}`}
+      />
+      {overlappingStay && (
         <Notice
           tone="warning"
-          title="No dates in the next 12 months"
+          icon="swap"
+          title={`It overlaps your ${describeTrip(overlappingStay, today)}`}
           message={
-            longestDayCount > 0
-              ? `The longest trip that fits is ${formatCount(longestDayCount, 'day')}${condition}.`
-              : 'Your recorded stays use every day this rule allows.'
+            separateEntryDate
+              ? `A separate trip can start on ${formatTravelDate(separateEntryDate, today)}.`
+              : 'A separate trip this long doesn’t fit in the next 12 months.'
           }
         />
       )}
-      <Button
-        label="Show on calendar"
-        isDisabled={!entryDate}
-        onPress={() => entryDate && onShowTrip(entryDate, tripDayCount)}
-      />
-    </Sheet>
+      <Button label="Show on calendar" onPress={() => onShowTrip(entryDate, tripDayCount)} />
+      {separateEntryDate && (
+        <Button
+          label="Show the separate trip"
+          variant="secondary"
+          onPress={() => onShowTrip(separateEntryDate, tripDayCount)}
+        />
+      )}
+    </>
   );
 }

@@ -43,7 +43,7 @@ export function ForecastCalendar({
         requiredDayCount={tripDayCount ?? 1}
         stayCountryCode={stay?.countryCode}
         isSelected={date === option.entryDate}
-        isInTrip={option.isAllowed && option.entryDate < date && date <= option.exitDate}
+        isLastDay={option.isAllowed && date === option.exitDate}
         onSelect={onSelect}
       />
     );

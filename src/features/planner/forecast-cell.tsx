@@ -22,13 +22,13 @@ interface ForecastCellProps {
   /** The country of the stay that is recorded on `date`. */
   stayCountryCode: CountryCode | undefined;
   isSelected: boolean;
-  /** True for the days of the selected trip after its first. */
-  isInTrip: boolean;
+  /** True for the exit date of the selected trip. */
+  isLastDay: boolean;
   onSelect: (date: CalendarDate) => void;
 }
 
 export const ForecastCell = memo(function ForecastCell(props: ForecastCellProps): ReactElement {
-  const { date, maxStayDayCount, requiredDayCount, stayCountryCode, isSelected, isInTrip, onSelect } = props;
+  const { date, maxStayDayCount, requiredDayCount, stayCountryCode, isSelected, isLastDay, onSelect } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const label = describeDate(props);
@@ -38,7 +38,7 @@ export const ForecastCell = memo(function ForecastCell(props: ForecastCellProps)
   if (maxStayDayCount === undefined) {
     return (
       <View accessible role="group" aria-label={label} style={styles.cell}>
-        <View style={styles.face}>
+        <View style={[styles.face, styles.unavailable, isLastDay && styles.lastDay]}>
           <Text color="textTertiary" maxFontScale={CELL_MAX_FONT_SCALE}>
             {dayOfMonth}
           </Text>
@@ -61,7 +61,7 @@ export const ForecastCell = memo(function ForecastCell(props: ForecastCellProps)
         style={[
           styles.face,
           { backgroundColor: colors[isSelected ? foreground : background] },
-          isInTrip && styles.inTrip,
+          isLastDay && styles.lastDay,
         ]}
       >
         <Text color={isSelected ? 'onPrimary' : 'text'} maxFontScale={CELL_MAX_FONT_SCALE}>
@@ -81,10 +81,11 @@ function getTone(maxStayDayCount: number, requiredDayCount: number): Tone {
   return maxStayDayCount < requiredDayCount ? 'neutral' : 'primary';
 }
 
-function describeDate({ date, maxStayDayCount, stayCountryCode }: ForecastCellProps): string {
+function describeDate({ date, maxStayDayCount, stayCountryCode, isLastDay }: ForecastCellProps): string {
   const parts = [`${formatWeekday(date)} ${formatDate(date)}`];
   if (maxStayDayCount === 0) parts.push('no days available');
   else if (maxStayDayCount !== undefined) parts.push(`up to ${formatCount(maxStayDayCount, 'day')}`);
+  if (isLastDay) parts.push('last day of the selected trip');
   if (stayCountryCode) parts.push(`stay recorded: ${getCountryName(stayCountryCode)}`);
   return parts.join(', ');
 }
@@ -98,10 +99,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: spacing.sm,
     alignItems: 'center',
     borderRadius: radius.badge,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  inTrip: { borderColor: colors.primary },
+  unavailable: { borderColor: colors.border },
+  lastDay: { borderColor: colors.primary },
   stayBar: { position: 'absolute', bottom: 3, width: 22, height: 3, borderRadius: 2, backgroundColor: colors.text },
   selectedStayBar: { backgroundColor: colors.onPrimary },
 }));

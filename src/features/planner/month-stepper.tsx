@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/dates/calendar-date';
 import { formatMonthYear } from '../../domain/dates/format-date';
+import { getMonthRange, listMonthStartDates } from '../../domain/planner/month-grid';
+import { type TripForecast, getLongestDayCount } from '../../domain/planner/trip-forecast';
+import { formatCount } from '../../domain/text/format-quantity';
 import { IconButton } from '../../shared/components/button';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
@@ -11,14 +14,15 @@ import { OptionSheet } from '../../shared/overlays/option-sheet';
 import { MIN_TARGET_SIZE, spacing } from '../../shared/theme/metrics';
 
 interface MonthStepperProps {
-  /** The first date of each month that can be shown, in order. */
-  monthStartDates: readonly CalendarDate[];
+  forecast: TripForecast;
+  /** The first date of the visible month. */
   value: CalendarDate;
   onChange: (monthStartDate: CalendarDate) => void;
 }
 
-export function MonthStepper({ monthStartDates, value, onChange }: MonthStepperProps): ReactElement {
+export function MonthStepper({ forecast, value, onChange }: MonthStepperProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const monthStartDates = listMonthStartDates(forecast);
   const monthIndex = monthStartDates.indexOf(value);
   const previousMonth = monthStartDates[monthIndex - 1];
   const nextMonth = monthStartDates[monthIndex + 1];
@@ -49,7 +53,7 @@ export function MonthStepper({ monthStartDates, value, onChange }: MonthStepperP
       {isSheetOpen && (
         <OptionSheet
           title="Month"
-          options={monthStartDates.map((date) => ({ value: date, label: formatMonthYear(date) }))}
+          options={monthStartDates.map((date) => ({ value: date, label: describeMonth(forecast, date) }))}
           value={value}
           onChange={onChange}
           onClose={() => setIsSheetOpen(false)}
@@ -57,6 +61,11 @@ export function MonthStepper({ monthStartDates, value, onChange }: MonthStepperP
       )}
     </View>
   );
+}
+
+function describeMonth(forecast: TripForecast, monthStartDate: CalendarDate): string {
+  const dayCount = getLongestDayCount(forecast, getMonthRange(monthStartDate));
+  return `${formatMonthYear(monthStartDate)} · ${dayCount === 0 ? 'no days' : `up to ${formatCount(dayCount, 'day')}`}`;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useJournal } from '../../application/journal-store';
 import { useToday } from '../../application/today-store';
 import { getCountryName } from '../../domain/countries/countries';
 import { type PlannedStay, type PlannedStayNote, getPlannedStayNotes } from '../../domain/planner/planned-stays';
@@ -30,10 +29,9 @@ const NOTE_COLORS: Record<PlannedStayNote['kind'], ColorRole> = {
 
 export function PlannedStayRow({ plannedStay }: { plannedStay: PlannedStay }): ReactElement {
   const { stay, status } = plannedStay;
-  const stays = useJournal((journal) => journal.stays);
   const today = useToday();
   const passportProblem = usePassportProblem(stay);
-  const notes = useMemo(() => getPlannedStayNotes(plannedStay, stays, today), [plannedStay, stays, today]);
+  const notes = useMemo(() => getPlannedStayNotes(plannedStay, today), [plannedStay, today]);
   return (
     <View>
       <ListRow

@@ -3,12 +3,11 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useJournal } from '../../application/journal-store';
 import { useToday } from '../../application/today-store';
 import { type CalendarDate, getLaterDate } from '../../domain/dates/calendar-date';
-import { getMonthRange, listMonthStartDates } from '../../domain/planner/month-grid';
-import { describeAssumption, listOpenStays } from '../../domain/planner/stay-wording';
-import { createTripForecast } from '../../domain/planner/trip-forecast';
-import { getTripOption } from '../../domain/planner/trip-option';
+import { getMonthRange } from '../../domain/planner/month-grid';
+import { createPlannerContext, getTripOption } from '../../domain/planner/trip-option';
 import type { RuleInstance } from '../../domain/rules/rule-instance';
 import { getEffectiveExitDate } from '../../domain/stays/stay';
+import { formatCount } from '../../domain/text/format-quantity';
 import { ListCard } from '../../shared/components/card';
 import { Disclaimer } from '../../shared/components/disclaimer';
 import { ListRow } from '../../shared/components/list-row';
@@ -36,12 +35,9 @@ export function Planner({ rule }: { rule: RuleInstance }): ReactElement {
   const entryDate = getLaterDate(chosenEntryDate, today);
   const month = getMonthRange(getLaterDate(chosenMonthDate, today));
 
-  const forecast = useMemo(() => createTripForecast(rule, stays, today), [rule, stays, today]);
-  const assumption = useMemo(() => describeAssumption(listOpenStays(rule, stays), today), [rule, stays, today]);
-  const option = useMemo(
-    () => getTripOption({ rule, stays, today, forecast }, entryDate, tripDayCount),
-    [rule, stays, today, forecast, entryDate, tripDayCount],
-  );
+  const context = useMemo(() => createPlannerContext(rule, stays, today), [rule, stays, today]);
+  const { forecast, assumption } = context;
+  const option = useMemo(() => getTripOption(context, entryDate, tripDayCount), [context, entryDate, tripDayCount]);
   const monthStays = useMemo(
     () =>
       stays.filter((stay) => stay.entryDate <= month.endDate && getEffectiveExitDate(stay, today) >= month.startDate),
@@ -63,11 +59,7 @@ export function Planner({ rule }: { rule: RuleInstance }): ReactElement {
   return (
     <StackScreen title={PLANNER_TITLE} scrollViewRef={scrollViewRef}>
       <TripOptionCard rule={rule} option={option} today={today} onShowDate={showEntryDate} />
-      <MonthStepper
-        monthStartDates={listMonthStartDates(forecast)}
-        value={month.startDate}
-        onChange={setChosenMonthDate}
-      />
+      <MonthStepper forecast={forecast} value={month.startDate} onChange={setChosenMonthDate} />
       <ForecastCalendar
         monthStartDate={month.startDate}
         monthStays={monthStays}
@@ -84,7 +76,7 @@ export function Planner({ rule }: { rule: RuleInstance }): ReactElement {
       {tripDayCount !== null && (
         <Notice
           icon="search"
-          message={`Green dates fit your ${tripDayCount}-day trip.`}
+          message={`Dates for ${formatCount(tripDayCount, 'day')} or more are green.`}
           actions={[{ label: 'Clear', onPress: () => setTripDayCount(null) }]}
         />
       )}
@@ -100,9 +92,7 @@ export function Planner({ rule }: { rule: RuleInstance }): ReactElement {
       <Disclaimer />
       {isSheetOpen && (
         <FindDatesSheet
-          forecast={forecast}
-          today={today}
-          assumption={assumption}
+          context={context}
           initialDayCount={tripDayCount}
           onShowTrip={showTrip}
           onClose={() => setIsSheetOpen(false)}
