@@ -7,10 +7,12 @@ import { Card } from '../../shared/components/card';
 import { StatisticsRow } from '../../shared/components/statistics-row';
 import { Text } from '../../shared/components/text';
 import { spacing } from '../../shared/theme/metrics';
+import { useTheme } from '../../shared/theme/theme';
 import { WorldMapView } from './world-map-view';
 
 export function JourneyOverview({ summary }: { summary: JourneySummary }): ReactElement {
   const { countryTotals, visitCount, loggedDayCount, countryDayCount } = summary;
+  const { isLargeText } = useTheme();
   return (
     <Card isFeatured style={styles.card}>
       <WorldMapView countryTotals={countryTotals} />
@@ -22,7 +24,7 @@ export function JourneyOverview({ summary }: { summary: JourneySummary }): React
         ]}
       />
       {countryDayCount > loggedDayCount && (
-        <Text variant="caption" color="textTertiary" align="center">
+        <Text variant="caption" color="textTertiary" align={isLargeText ? undefined : 'center'}>
           Countries add up to {formatCount(countryDayCount, 'day')}, as a day in two countries counts for both.
         </Text>
       )}

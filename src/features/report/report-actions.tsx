@@ -40,14 +40,8 @@ export function ReportActions({ stays }: { stays: readonly Stay[] }): ReactEleme
   return (
     <>
       <ButtonPair>
-        <Button
-          label="Copy text"
-          icon="copy"
-          variant="secondary"
-          isBusy={copyAction.isRunning}
-          onPress={copyAction.run}
-        />
-        <Button label="Share CSV" icon="share" isBusy={shareAction.isRunning} onPress={shareAction.run} />
+        <Button label="Copy text" variant="secondary" isBusy={copyAction.isRunning} onPress={copyAction.run} />
+        <Button label="Share CSV" isBusy={shareAction.isRunning} onPress={shareAction.run} />
       </ButtonPair>
       {canSaveReport(application) && (
         <Button label="Save CSV to this phone" variant="link" isBusy={saveAction.isRunning} onPress={saveAction.run} />
