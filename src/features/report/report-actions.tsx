@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/application';
-import { canSaveReport, copyReport, saveReport, shareReport } from '../../application/report/export-report';
+import { copyReport, saveReport, shareReport } from '../../application/report/export-report';
+import { canSaveToDevice } from '../../application/share-file';
 import type { Stay } from '../../domain/stays/stay';
 import { formatCount } from '../../domain/text/format-quantity';
 import { Button } from '../../shared/components/button';
@@ -34,7 +35,7 @@ export function ReportActions({ stays }: { stays: readonly Stay[] }): ReactEleme
 
   const saveAction = useAsyncAction(async () => {
     if (!(await confirmPin())) return;
-    if ((await saveReport(application, stays)) === 'saved') showToast('Report saved');
+    if (await saveReport(application, stays)) showToast('Report saved');
   }, FILE_ERROR);
 
   return (
@@ -43,7 +44,7 @@ export function ReportActions({ stays }: { stays: readonly Stay[] }): ReactEleme
         <Button label="Copy text" variant="secondary" isBusy={copyAction.isRunning} onPress={copyAction.run} />
         <Button label="Share CSV" isBusy={shareAction.isRunning} onPress={shareAction.run} />
       </ButtonPair>
-      {canSaveReport(application) && (
+      {canSaveToDevice(application) && (
         <Button label="Save CSV to this phone" variant="link" isBusy={saveAction.isRunning} onPress={saveAction.run} />
       )}
     </>

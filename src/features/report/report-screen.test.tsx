@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildStay } from '../../../test/fakes/builders';
-import { createTestServices } from '../../../test/node/create-test-services';
 import { enterPin, renderUnlockedApp } from '../../../test/lock-actions';
+import { createTestServices } from '../../../test/node/create-test-services';
 import { launchApp, renderApp } from '../../../test/render-app';
 import { pickCountry, pickDate, press } from '../../../test/user-actions';
 
@@ -92,7 +92,7 @@ test('shares a UTF-8 CSV file without notes', async () => {
 
   await press('Share CSV');
 
-  const name = 'travel-history-2027-01-11.csv';
+  const name = 'travel-history-2027-01-11-120000.csv';
   expect(sharing.sharedFiles).toEqual([{ uri: `exports/${name}`, name, mimeType: 'text/csv' }]);
   expect(Buffer.from(fileStorage.getBytes(`exports/${name}`)).toString()).toBe(
     '\uFEFFCountry,Cities,Entry,Exit,Days,Purpose\r\nSpain,Málaga,2026-06-10,2026-06-14,5,Tourism',
@@ -106,6 +106,24 @@ test('saves the CSV file to the device', async () => {
 
   expect(sharing.savedFiles).toHaveLength(1);
   expect(screen.getByText('Report saved')).toBeOnTheScreen();
+});
+
+test('leaves no private copy of a saved file', async () => {
+  const { fileStorage } = await renderApp(OPTIONS);
+
+  await press('Save CSV to this phone');
+
+  expect(await fileStorage.listFiles('exports')).toEqual([]);
+});
+
+test('gives two reports of one day different file names', async () => {
+  const { clock, sharing } = await renderApp(OPTIONS);
+  await press('Save CSV to this phone');
+  clock.advanceBy(5000);
+
+  await press('Save CSV to this phone');
+
+  expect(new Set(sharing.savedFiles.map((file) => file.name)).size).toBe(2);
 });
 
 test('hides the save button on a platform without saveToDevice', async () => {
