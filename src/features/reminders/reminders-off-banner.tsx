@@ -15,7 +15,7 @@ export function RemindersOffBanner(): ReactElement | null {
     <Notice
       tone="warning"
       icon="bellOff"
-      title="Reminders are off"
+      message="Reminders are off"
       actions={[{ label: canPrompt ? 'Allow' : 'Open settings', onPress: changePermission }]}
     />
   );
