@@ -21,7 +21,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', `${DEVICE_TESTS}**/*.test.ts`],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts', '<rootDir>/test/setup-text-decoding.ts'],
   };
 }
 

@@ -1,3 +1,6 @@
+import { runWithoutBuffer } from '../../../test/run-without-buffer';
+import { decodeText } from './decode-text';
+
 const encodeUtf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
 
 const ENCODERS = {
@@ -10,23 +13,6 @@ const ENCODERS = {
 
 const CITIES = ['Paris', 'Köln', 'São Paulo', 'Tromsø', 'A Coruña', 'Århus', 'Málaga', 'L’Aquila', 'Šibenik'];
 
-/** Loads and runs the decoder with the globals of a phone: no Buffer, and Expo's TextDecoder, which reads only UTF-8. */
-function decodeOnHermes(bytes) {
-  const nodeBuffer = Object.getOwnPropertyDescriptor(globalThis, 'Buffer');
-  Object.defineProperty(globalThis, 'Buffer', { value: undefined, configurable: true });
-  globalThis.HermesInternal = {};
-  try {
-    let text;
-    jest.isolateModules(() => {
-      text = jest.requireActual('./decode-text').decodeText(bytes);
-    });
-    return text;
-  } finally {
-    Object.defineProperty(globalThis, 'Buffer', nodeBuffer);
-    delete globalThis.HermesInternal;
-  }
-}
-
 test('runs against a TextDecoder that reads only UTF-8', () => {
   expect(() => new TextDecoder('utf-16le')).toThrow();
   expect(() => new TextDecoder('windows-1252')).toThrow();
@@ -35,7 +21,8 @@ test('runs against a TextDecoder that reads only UTF-8', () => {
 describe.each(Object.entries(ENCODERS))('%s', (_name, encodeText) => {
   test.each(CITIES)('decodes a short file that names %s', (city) => {
     const text = `Country,City,Entry,Exit\nES,${city},2026-01-01,2026-01-05\n`;
+    const bytes = new Uint8Array(encodeText(text));
 
-    expect(decodeOnHermes(new Uint8Array(encodeText(text)))).toBe(text);
+    expect(runWithoutBuffer(() => decodeText(bytes))).toBe(text);
   });
 });
