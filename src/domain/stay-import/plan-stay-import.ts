@@ -90,6 +90,13 @@ function* separateDuplicates(
   return plan;
 }
 
+/** Of two stays that end on one date, one without an exit ends later, because it shares no travel day. */
+function isEndingLater(stay: StayFields, otherStay: StayFields, today: CalendarDate): boolean {
+  const exitDate = getEffectiveExitDate(stay, today);
+  const otherExitDate = getEffectiveExitDate(otherStay, today);
+  return exitDate > otherExitDate || (exitDate === otherExitDate && stay.exitDate === null);
+}
+
 /** Sweeps all stays by entry date, and compares each with the earlier stay that ends last. */
 function* markOverlaps(additions: readonly StayAddition[], { journalStays, today }: PlanOptions): Steps<void> {
   type SweepItem = Omit<StayAddition, 'stay'> & { stay: StayFields };
@@ -117,7 +124,7 @@ function* markOverlaps(additions: readonly StayAddition[], { journalStays, today
       item.overlappingStay = longest.stay;
       longest.overlappingStay ??= stay;
     }
-    if (!longest || getEffectiveExitDate(stay, today) > getEffectiveExitDate(longest.stay, today)) longest = item;
+    if (!longest || isEndingLater(stay, longest.stay, today)) longest = item;
 
     if (openEndedItems[0] && openEndedItems[0].stay.entryDate < stay.entryDate && stay.entryDate <= today) {
       for (const openEndedItem of openEndedItems) openEndedItem.nextStay = stay;

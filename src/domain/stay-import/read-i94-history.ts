@@ -54,7 +54,8 @@ function isI94History(rows: readonly TableRow[]): boolean {
     isMajority(details, (text) => PORT_CODE_PATTERN.test(text));
   // Some port codes are also alpha-3 country codes.
   const hasCountries =
-    isMajority(details, isCountryCell) || details.some((text) => text.length !== 3 && isCountryCell(text));
+    crossings.every((crossing) => crossing.details.some(isCountryCell)) ||
+    details.some((text) => text.length !== 3 && isCountryCell(text));
   const hasCountryHeader = rows.some(({ cells }) => cells.length > 2 && cells.map(parseHeaderCell).includes('country'));
   return hasI94Layout && !hasCountries && !hasCountryHeader;
 }

@@ -21,13 +21,15 @@ const BATCH_LINE_COUNT = 128;
 const MAX_TABLE_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 100;
 
 const CONTENT_PATTERN = /[^\s,;|"'`\-_=:]/;
+const LINE_ENDING_PATTERN = /\r\n?|\n/;
+const QUOTED_CELL_PATTERN = /(^|[,;\t|])(?:"[^"]+")+/gm;
+const ROW_START_PATTERN = /^[ \t,;|"]*[^\s,;|"]/gm;
 const INVISIBLE_PATTERN = /[\0-\x08\x1a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** Returns the rows that have content, each with the line on which it starts. */
 export function* readTable(text: string): Steps<TableRow[]> {
-  const lines = text.replace(INVISIBLE_PATTERN, '').split(/\r\n?|\n/);
-  // Without quoted cells every line is a row, so the row limit can be checked before parsing.
-  if (lines.length > MAX_TABLE_ROW_COUNT && !text.includes('"')) assertRowCount(lines.filter(hasContent).length);
+  const lines = text.replace(INVISIBLE_PATTERN, '').split(LINE_ENDING_PATTERN);
+  if (lines.length > MAX_TABLE_ROW_COUNT) assertRowCount(text);
   const delimiter = chooseDelimiter(lines);
   const rows: TableRow[] = [];
   let lineIndex = 0;
@@ -56,7 +58,6 @@ export function* readTable(text: string): Steps<TableRow[]> {
       lineIndex += 1;
       batchLineCount = 2;
     }
-    assertRowCount(rows.length);
     yield lineIndex / lines.length;
   }
   return rows;
@@ -66,8 +67,10 @@ function hasContent(text: string): boolean {
   return CONTENT_PATTERN.test(text);
 }
 
-function assertRowCount(rowCount: number): void {
-  if (rowCount > MAX_TABLE_ROW_COUNT) throw new ImportRefusalError(TOO_MANY_ROWS_MESSAGE);
+/** Counts the rows without parsing them. A line break inside a quoted cell does not start a row. */
+function assertRowCount(text: string): void {
+  const rowStarts = text.replace(QUOTED_CELL_PATTERN, '$1x').match(ROW_START_PATTERN) ?? [];
+  if (rowStarts.length > MAX_TABLE_ROW_COUNT) throw new ImportRefusalError(TOO_MANY_ROWS_MESSAGE);
 }
 
 function createRow(lines: readonly string[], lineIndex: number, cells: string[], hasUnclosedQuote: boolean): TableRow {

@@ -70,5 +70,5 @@ function isSummaryRow({ cells }: TableRow): boolean {
   const firstValue = cells.find(Boolean) ?? '';
   if (YEAR_PATTERN.test(firstValue) && cells.filter(Boolean).length === 1) return true;
   if (COMMENT_PATTERN.test(firstValue)) return !isStayLike(cells);
-  return cells.some((cell) => TOTAL_PATTERN.test(cell)) && !cells.some(parseDateCell);
+  return cells.some((cell) => TOTAL_PATTERN.test(cell)) && !cells.some(parseDateCell) && !cells.some(isCountryCell);
 }

@@ -149,8 +149,8 @@ function DateChip({ verb, correction, onPress }: DateChipProps): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ colors, fontScale }) => ({
-  row: { paddingVertical: spacing.md, gap: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+const useStyles = createStyleHook(({ fontScale }) => ({
+  row: { paddingVertical: spacing.md, gap: spacing.sm },
   stayRow: { flexDirection: 'row', gap: spacing.md },
   flag: { height: 24 * fontScale, justifyContent: 'center' },
   content: { flex: 1, gap: spacing.sm },

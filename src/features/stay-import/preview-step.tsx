@@ -1,28 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { useToday } from '../../application/today-store';
 import type { CalendarDate } from '../../domain/dates/calendar-date';
 import type { StayCorrection } from '../../domain/stay-import/import-result';
 import { findStayProblem } from '../../domain/stay-import/parse-stay-import';
-import { formatCount, formatNumber } from '../../domain/text/format-quantity';
+import { formatCount } from '../../domain/text/format-quantity';
 import { Button } from '../../shared/components/button';
 import { DatePicker } from '../../shared/components/date-picker';
-import { Text } from '../../shared/components/text';
 import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { StackScreen } from '../../shared/layout/stack-screen';
 import { useFeedback } from '../../shared/overlays/feedback';
-import { PAGE_GUTTER, spacing } from '../../shared/theme/metrics';
-import {
-  type PreviewItem,
-  SECTION_TITLES,
-  type SectionName,
-  getItemKey,
-  groupPreviewRows,
-  listPreviewItems,
-} from './preview-items';
-import { AdditionRow, DATE_FIELD_LABELS, ErrorRow, IgnoredRow, StayRow } from './preview-rows';
+import { PreviewList } from './preview-list';
+import { DATE_FIELD_LABELS } from './preview-rows';
 import { PreviewSummary } from './preview-summary';
 import type { PreviewState, StayImport } from './use-stay-import';
 
@@ -36,10 +25,7 @@ export function PreviewStep({ state, stayImport }: PreviewStepProps): ReactEleme
   const { plan } = preview;
   const today = useToday();
   const { showError } = useFeedback();
-  const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
   const [pendingCorrection, setPendingCorrection] = useState<StayCorrection | null>(null);
-  const sections = useMemo(() => groupPreviewRows(plan), [plan]);
-  const items = useMemo(() => listPreviewItems(sections, expandedNames), [sections, expandedNames]);
   const commit = useAsyncAction(() => stayImport.commitImport(state));
   const correct = useAsyncAction((corrections: StayCorrection[]) => stayImport.applyCorrections(state, corrections));
 
@@ -48,38 +34,6 @@ export function PreviewStep({ state, stayImport }: PreviewStepProps): ReactEleme
     const problem = findStayProblem(correctedStay, today);
     if (problem) showError('That date doesn’t fit', problem);
     else void correct.run([{ stay: correctedStay, field }]);
-  }
-
-  function renderItem({ item }: { item: PreviewItem }): ReactElement {
-    switch (item.type) {
-      case 'heading':
-        return (
-          <View style={styles.heading}>
-            <Text role="heading" variant="section" style={styles.title}>
-              {SECTION_TITLES[item.sectionName]}
-            </Text>
-            <Text variant="numeric" color="textTertiary">
-              {formatNumber(item.rowCount)}
-            </Text>
-          </View>
-        );
-      case 'addition':
-        return <AdditionRow addition={item.addition} today={today} onCorrect={setPendingCorrection} />;
-      case 'duplicate':
-        return <StayRow stay={item.stay} today={today} />;
-      case 'error':
-        return <ErrorRow error={item.error} onCorrect={setPendingCorrection} />;
-      case 'ignored':
-        return <IgnoredRow line={item.line} />;
-      case 'expander':
-        return (
-          <Button
-            label={`Show all ${formatNumber(item.rowCount)}`}
-            variant="neutral"
-            onPress={() => setExpandedNames([...expandedNames, item.sectionName])}
-          />
-        );
-    }
   }
 
   const footer =
@@ -101,14 +55,10 @@ export function PreviewStep({ state, stayImport }: PreviewStepProps): ReactEleme
       isScrollable={false}
       footer={footer}
     >
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
+      <PreviewList
+        plan={plan}
+        onCorrect={setPendingCorrection}
+        summary={
           <PreviewSummary
             sourceName={source.name}
             plan={plan}
@@ -130,15 +80,3 @@ export function PreviewStep({ state, stayImport }: PreviewStepProps): ReactEleme
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: PAGE_GUTTER, paddingBottom: spacing.xxl },
-  heading: {
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
-});

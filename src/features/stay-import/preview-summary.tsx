@@ -57,7 +57,7 @@ export function PreviewSummary({
             statistics={[
               { value: overlapCount, label: pluralize(overlapCount, 'overlap') },
               { value: duplicates.length, label: pluralize(duplicates.length, 'duplicate') },
-              { value: errors.length, label: 'unreadable' },
+              { value: errors.length, label: 'not read' },
             ]}
           />
         </View>
@@ -87,6 +87,6 @@ export function PreviewSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: spacing.lg, gap: 14 },
+  summary: { gap: 14 },
   statistics: { marginTop: spacing.sm, gap: spacing.md },
 });
