@@ -10,6 +10,9 @@ import { PREVIEW_TODAY } from '../automation/preview-session';
 import { type SpecimenFile, createSpecimenPdf, createSpecimenPhoto } from '../automation/specimen-files';
 import type { Scene } from './scene';
 
+/** The browser's PDF viewer has no event for its first paint. */
+const RENDER_DELAY_MS = 1500;
+
 const VISA = buildDocument({
   id: 'visa',
   kind: 'visa',
@@ -56,6 +59,7 @@ function buildViewerScene(name: string, createFile: (page: Page) => SpecimenFile
   return buildEditorScene(`viewer-${name}`, async (page) => {
     await attachFiles(page, [await createFile(page), createSpecimenPdf()]);
     await press(page, /^Open attachment 1,/);
+    await page.waitForTimeout(RENDER_DELAY_MS);
   });
 }
 

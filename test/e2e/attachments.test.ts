@@ -25,10 +25,10 @@ async function openPhoto(page) {
 test('shows an attached photo after a restart', async () => {
   const { page, errors, externalRequests } = await openEditorWithPhoto();
   await press(page, 'Save');
-  await page.getByRole('button', { name: /^Japan visa,/ }).waitFor();
+  await page.getByRole('button', { name: /Japan visa/ }).waitFor();
 
   await page.reload();
-  await press(page, /^Japan visa,/);
+  await press(page, /Japan visa/);
   const photo = await openPhoto(page);
 
   expect(await photo.evaluate((image) => image.naturalWidth)).toBe(SPECIMEN_PHOTO_WIDTH);

@@ -88,7 +88,7 @@ export function AddAttachmentTile({ isBusy, isDisabled, onPress }: AddAttachment
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label="Add attachment"
+        aria-label={isBusy ? undefined : 'Add attachment'}
         aria-busy={isBusy}
         disabled={isDisabled}
         onPress={() => onPress()}

@@ -16,7 +16,7 @@ async function openEditor(attachments = [], { hasFiles = true } = {}) {
   const services = await createTestServices({ documents: [passport], attachments });
   if (hasFiles) for (const { localUri } of attachments) services.fileStorage.setBytes(`attachments/${localUri}`, PHOTO);
   await launchApp(services, '/documents');
-  await press(/^British passport,/);
+  await press(/British passport/);
   return services;
 }
 

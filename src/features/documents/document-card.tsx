@@ -21,10 +21,7 @@ export function DocumentCard({ item }: { item: EvaluatedDocument }): ReactElemen
   const { id, kind, title, issuingCountry, number } = item.travelDocument;
   const categories = [DOCUMENT_KIND_LABELS[kind], ...(issuingCountry ? [getCountryName(issuingCountry)] : [])];
   return (
-    <Touchable
-      aria-label={[title, ...categories, formatStatus(item), formatExpiry(item)].join(', ')}
-      onPress={() => router.push(getDocumentRoute(id))}
-    >
+    <Touchable onPress={() => router.push(getDocumentRoute(id))}>
       <Card>
         <View style={styles.header}>
           <View style={styles.category}>

@@ -2,6 +2,7 @@ import { act, cleanupAsync, screen } from 'expo-router/testing-library';
 
 import { buildDocument } from '../../../test/fakes/builders';
 import { FILE_HEADERS, buildFileBytes } from '../../../test/fakes/sample-attachments';
+import { enterPin, renderUnlockedApp } from '../../../test/lock-actions';
 import { launchApp, renderApp } from '../../../test/render-app';
 import { press, typeText } from '../../../test/user-actions';
 
@@ -37,6 +38,17 @@ test('saves a restored edit to the same document', async () => {
 
   expect(screen.getByRole('button', { name: 'Open attachment 1, Photo, 2 KB' })).toBeOnTheScreen();
   expect(screen.queryByText('Your unsaved changes were restored.')).toBeNull();
+});
+
+test('waits for the unlock before it collects the photo', async () => {
+  const services = await renderUnlockedApp({ url: '/document/new' });
+  await interruptCamera(services);
+  await launchApp(services);
+  expect(services.pickers.pendingPhotos).toHaveLength(1);
+
+  await enterPin();
+
+  expect(screen.getByText('Attachments · 1 of 10')).toBeOnTheScreen();
 });
 
 test('leaves no file when a restored draft is discarded', async () => {

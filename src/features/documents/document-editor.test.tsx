@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildDocument } from '../../../test/fakes/builders';
-import { launchTestApplication } from '../../../test/node/create-test-services';
+import { readStoredJournal } from '../../../test/read-stored-journal';
 import { renderApp } from '../../../test/render-app';
 import { pickCountry, pickDate, press, typeText } from '../../../test/user-actions';
-import { getJournal } from '../../application/journal-store';
 
 async function openNewDocument() {
   const services = await renderApp({ url: '/documents' });
@@ -14,12 +13,8 @@ async function openNewDocument() {
 
 async function openStoredDocument(overrides) {
   const services = await renderApp({ url: '/documents', documents: [buildDocument(overrides)] });
-  await press(/^British passport,/);
+  await press(/British passport/);
   return services;
-}
-
-async function readStoredDocuments(services) {
-  return getJournal(await launchTestApplication(services)).documents;
 }
 
 describe('saving', () => {
@@ -37,7 +32,7 @@ describe('saving', () => {
 
     await press('Save');
 
-    expect(await readStoredDocuments(services)).toMatchObject([
+    expect((await readStoredJournal(services)).documents).toMatchObject([
       {
         kind: 'visa',
         title: 'Work trip visa',
@@ -58,7 +53,7 @@ describe('saving', () => {
 
     await press('Save');
 
-    expect(screen.getByRole('button', { name: /^Canada passport,/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Canada passport/ })).toBeOnTheScreen();
   });
 
   test('shows the errors of invalid fields and stores nothing', async () => {
@@ -70,7 +65,7 @@ describe('saving', () => {
 
     expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
     expect(screen.getByText('The expiry date is before the issue date.')).toBeOnTheScreen();
-    expect(await readStoredDocuments(services)).toEqual([]);
+    expect((await readStoredJournal(services)).documents).toEqual([]);
   });
 
   test('keeps the form when the write fails', async () => {
@@ -128,7 +123,7 @@ describe('number', () => {
   test('is excluded from keyboard learning and autofill', async () => {
     await openStoredDocument();
 
-    await press('Edit number');
+    await press(/^Edit number/);
 
     expect(screen.getByLabelText('Number').props).toMatchObject({
       autoComplete: 'off',
@@ -198,7 +193,7 @@ describe('deleting', () => {
 
     await press('Cancel');
 
-    expect(await readStoredDocuments(services)).toHaveLength(1);
+    expect((await readStoredJournal(services)).documents).toHaveLength(1);
   });
 
   test('explains a link to a deleted document', async () => {

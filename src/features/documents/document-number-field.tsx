@@ -50,7 +50,11 @@ export function DocumentNumberField({ value, error, onChange }: DocumentNumberFi
     return (
       <Field label="Number" error={error}>
         <View style={[boxStyles.box, error ? boxStyles.invalid : null]}>
-          <Touchable aria-label="Edit number" onPress={() => setMode('focused')} style={styles.maskedValue}>
+          <Touchable
+            aria-label={`Edit number, ${maskDocumentNumber(value)}`}
+            onPress={() => setMode('focused')}
+            style={styles.maskedValue}
+          >
             <Text>{maskDocumentNumber(value)}</Text>
           </Touchable>
           <View style={styles.buttons}>{buttons}</View>

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildDocument } from '../../../test/fakes/builders';
-import { advanceTimers, renderApp } from '../../../test/render-app';
+import { createTestServices } from '../../../test/node/create-test-services';
+import { advanceTimers, launchApp, renderApp } from '../../../test/render-app';
 import { press } from '../../../test/user-actions';
 
 test('opens the editor from the empty state', async () => {
@@ -21,11 +22,10 @@ test('lists each document with its type, country, status and expiry, expiring fi
 
   await renderApp({ url: '/documents', documents });
 
-  expect(screen.getAllByLabelText(/, (Valid|Expir)/).map((card) => card.props.accessibilityLabel)).toEqual([
-    'My visa, Visa, Japan, Expiring · 40 days, Expires 20 Feb 2027',
-    'My passport, Passport, United Kingdom, Valid, No expiry date',
-    'Permit, Other, Expired, Expired 16 Sep 2026',
-  ]);
+  const [visa, passport, permit] = screen.getAllByRole('button', { name: /Valid|Expir/ });
+  expect(visa).toHaveTextContent(/Visa · Japan.*Expiring · 40 days.*My visa.*Expires 20 Feb 2027/);
+  expect(passport).toHaveTextContent(/Passport · United Kingdom.*Valid.*My passport.*No expiry date/);
+  expect(permit).toHaveTextContent(/Other.*Expired.*Permit.*Expired 16 Sep 2026/);
 });
 
 test('masks the number', async () => {
@@ -49,4 +49,13 @@ test('mounts only the visible cards of a long list', async () => {
 
   expect(screen.getByText('200 documents')).toBeOnTheScreen();
   expect(screen.getAllByText('British passport').length).toBeLessThan(30);
+});
+
+test('shows the banner while reminders are off', async () => {
+  const services = await createTestServices({ documents: [buildDocument({ expiryDate: '2027-02-20' })] });
+  services.reminderScheduler.permissionStatus = 'denied';
+
+  await launchApp(services, '/documents');
+
+  expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
 });
