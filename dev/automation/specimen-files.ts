@@ -24,12 +24,14 @@ const SPECIMEN_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="${SPECIMEN_
 
 /** Draws a PNG that resembles the scan of a visa. */
 export async function createSpecimenPhoto(page: Page): Promise<SpecimenFile> {
-  const dataUrl = await page.evaluate(async (svg) => {
+  // The callback is not async, because Babel would compile it to a helper that does not exist in the page.
+  const dataUrl = await page.evaluate((svg) => {
     const image = Object.assign(new Image(), { src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
-    await image.decode();
-    const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
-    canvas.getContext('2d')?.drawImage(image, 0, 0);
-    return canvas.toDataURL();
+    return image.decode().then(() => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+      canvas.getContext('2d')?.drawImage(image, 0, 0);
+      return canvas.toDataURL();
+    });
   }, SPECIMEN_SVG);
   return { name: 'visa.png', mimeType: 'image/png', buffer: Buffer.from(dataUrl.replace(/^.*,/, ''), 'base64') };
 }

@@ -89,7 +89,10 @@ export const scenes: Scene[] = [
       await press(page, 'Save');
     },
   },
-  buildEditorScene('editor', attachSpecimens),
+  buildEditorScene('editor', async (page) => {
+    await attachSpecimens(page);
+    await page.getByRole('button', { name: 'Add attachment' }).scrollIntoViewIfNeeded();
+  }),
   buildEditorScene('editor-long-text', (page) => press(page, 'Show number'), LONG_TEXT_FIELDS),
   buildEditorScene('editor-no-reminder-left', undefined, { expiryDate: addDays(PREVIEW_TODAY, 3) }),
   buildEditorScene('editor-attaching', openUnansweredCamera),

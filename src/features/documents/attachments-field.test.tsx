@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildDocument } from '../../../test/fakes/builders';
 import { FILE_HEADERS, buildAttachmentRow, buildFileBytes, selectFiles } from '../../../test/fakes/sample-attachments';
 import { createTestServices } from '../../../test/node/create-test-services';
-import { launchApp } from '../../../test/render-app';
+import { advanceTimers, launchApp } from '../../../test/render-app';
 import { press } from '../../../test/user-actions';
 
 const PHOTO = buildFileBytes(FILE_HEADERS.jpeg);
@@ -127,6 +127,7 @@ describe('viewer', () => {
     await press(/^Open attachment 1,/);
 
     fireEvent(screen.getByLabelText('Attached photo'), 'error', { nativeEvent: { error: 'decode failed' } });
+    await advanceTimers();
 
     expect(screen.getByText('This file can’t be opened')).toBeOnTheScreen();
   });
@@ -139,6 +140,7 @@ describe('viewer', () => {
     await press(/^Open attachment 1,/);
 
     fireEvent(screen.getByTestId('pdf-viewer'), 'error', reason);
+    await advanceTimers();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
