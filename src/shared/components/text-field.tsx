@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { ContentCoveredContext } from '../overlays/content-covered-context';
 import { spacing } from '../theme/metrics';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { getTextStyle } from '../theme/typography';
@@ -32,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const { colors } = useTheme();
+  const isCovered = use(ContentCoveredContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
@@ -39,6 +41,7 @@ export function TextField({
         {leading}
         <TextInput
           {...inputProps}
+          {...(isCovered && { editable: false })}
           aria-label={label}
           allowFontScaling={false}
           placeholderTextColor={colors.textTertiary}

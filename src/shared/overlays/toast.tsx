@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/text';
 import { PAGE_GUTTER, TRANSITION_DURATION_MS, radius, spacing } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
+import { ContentCoveredContext } from './content-covered-context';
 
 const TOAST_DURATION_MS = 2400;
 /** Keeps the toast above the tab bar. */
@@ -19,12 +20,14 @@ interface ToastProps {
 export function Toast({ message, onExpire }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCovered = use(ContentCoveredContext);
 
   useEffect(() => {
+    if (isCovered) return;
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onExpire, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message, onExpire]);
+  }, [isCovered, message, onExpire]);
 
   return (
     <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
