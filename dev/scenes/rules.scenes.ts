@@ -59,6 +59,10 @@ export const scenes: Scene[] = [
       SAMPLE_STAYS,
     ),
   },
+  {
+    name: 'rules-home-cards',
+    ...buildJournal([buildSchengenRule({ warnAtDays: 30 }), buildUsPresenceRule(), TAX_YEAR_RULE], SAMPLE_STAYS),
+  },
   { name: 'rules-reference', path: '/rules', journal: 'sample', prepare: (page) => press(page, 'IRS guidance') },
   { name: 'rules-tax-year', path: '/rules', journal: 'sample', prepare: (page) => press(page, /^Tax year/) },
   {

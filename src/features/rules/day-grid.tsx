@@ -14,17 +14,23 @@ const CELL_HEIGHT = 10;
 const CELL_RADIUS = 2.5;
 const CELL_GAP = 3;
 
-const STATE_STYLES: Record<GridDayState, { label: string; fill: ColorRole; stroke?: ColorRole }> = {
+interface CellStyle {
+  label: string;
+  fill: ColorRole;
+  stroke?: ColorRole;
+}
+
+const STATE_STYLES: Record<GridDayState, CellStyle> = {
   counted: { label: 'Counted', fill: 'primary' },
   over: { label: 'Over the limit', fill: 'dangerTint', stroke: 'danger' },
   planned: { label: 'Planned', fill: 'primaryTint', stroke: 'primary' },
   excluded: { label: 'Permit', fill: 'controlBorder' },
-  empty: { label: 'Not used', fill: 'chartTrack' },
+  empty: { label: 'Away', fill: 'chartTrack' },
 };
 
 function getColumnCount(dayCount: number): number {
   if (dayCount <= 60) return 15;
-  return dayCount <= 200 ? 20 : 28;
+  return dayCount <= 200 ? 20 : 25;
 }
 
 /** Returns the outline of one cell, grown by `outset` on each side. */
@@ -41,21 +47,32 @@ function drawCell(index: number, columnCount: number, outset: number): string {
   );
 }
 
+interface DayGridProps extends DayGridChart {
+  /** Names the cell at `referenceIndex` in the legend. */
+  referenceLabel: string;
+}
+
 /** Draws one path per state, which is far cheaper than one view per day. */
-export function DayGrid({ days, referenceIndex }: DayGridChart): ReactElement {
+export function DayGrid({ days, referenceIndex, referenceLabel }: DayGridProps): ReactElement {
   const { colors } = useTheme();
   const columnCount = getColumnCount(days.length);
   const width = columnCount * (CELL_WIDTH + CELL_GAP) + CELL_GAP;
   const height = Math.ceil(days.length / columnCount) * (CELL_HEIGHT + CELL_GAP) + CELL_GAP;
   const groups = Object.entries(STATE_STYLES)
-    .map(([state, style]) => ({ ...style, indexes: days.flatMap((day, index) => (day === state ? [index] : [])) }))
+    .map(([state, style]) => ({
+      ...style,
+      state,
+      indexes: days.flatMap((day, index) => (day === state ? [index] : [])),
+    }))
     .filter(({ indexes }) => indexes.length > 0);
+  const usedGroups = groups.filter(({ state }) => state !== 'empty');
+  const description = usedGroups.map(({ label, indexes }) => `${label}: ${formatCount(indexes.length, 'day')}.`);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={groups.map(({ label, indexes }) => `${label}: ${formatCount(indexes.length, 'day')}.`).join(' ')}
+      aria-label={[`Grid of ${formatCount(days.length, 'day')}.`, ...description].join(' ')}
       style={styles.chart}
     >
       <View style={[styles.grid, { aspectRatio: width / height }]}>
@@ -75,13 +92,23 @@ export function DayGrid({ days, referenceIndex }: DayGridChart): ReactElement {
         </Svg>
       </View>
       <View style={styles.legend}>
-        {groups.map(({ label, fill, stroke = fill, indexes }) => (
-          <View key={label} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: colors[fill], borderColor: colors[stroke] }]} />
-            <Text variant="caption" color="textSecondary">{`${label} ${indexes.length}`}</Text>
-          </View>
+        {usedGroups.map(({ label, fill, stroke, indexes }) => (
+          <LegendItem key={label} label={`${label} ${indexes.length}`} fill={fill} stroke={stroke} />
         ))}
+        {referenceIndex !== null && <LegendItem label={referenceLabel} fill="surface" stroke="warning" />}
       </View>
+    </View>
+  );
+}
+
+function LegendItem({ label, fill, stroke = fill }: CellStyle): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, { backgroundColor: colors[fill], borderColor: colors[stroke] }]} />
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function EnabledRuleDetail({ rule }: { rule: RuleInstance }): ReactElemen
         <WhatIfRow date={referenceDate} onChange={setReferenceDate} />
         {parameterChoice && <ParameterRow rule={rule} choice={parameterChoice} />}
       </ListCard>
-      <WindowCard breakdown={breakdown} />
+      <WindowCard breakdown={breakdown} isWhatIf={referenceDate !== undefined} />
       <CountedStays breakdown={breakdown} />
       {breakdown.overstays.length > 0 && (
         <Overstays overstays={breakdown.overstays} ongoingCountries={formatOpenStayCountries(rule, stays, today)} />

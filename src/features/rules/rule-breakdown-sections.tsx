@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../application/today-store';
 import { getCountryName, getCountryNameInSentence } from '../../domain/countries/countries';
 import { type DateRange, countDays } from '../../domain/dates/calendar-date';
-import { formatDateRange } from '../../domain/dates/format-date';
+import { formatDate, formatDateRange } from '../../domain/dates/format-date';
 import type { BreakdownStay, RuleBreakdown } from '../../domain/rules/rule-breakdown';
 import { formatStayDates } from '../../domain/stays/format-stay';
 import type { Stay } from '../../domain/stays/stay';
@@ -21,26 +21,28 @@ import { PagedListCard } from './paged-list-card';
 import { WeightedYears } from './weighted-years';
 
 export function PermitQuestion({ stay }: { stay: Stay }): ReactElement {
-  const today = useToday();
   return (
     <Notice
       tone="warning"
       icon="wallet"
       title={`Do you have a permit from ${getCountryNameInSentence(stay.countryCode)}?`}
-      message={`Days under its residence permit or long-stay visa don’t count. If you do, mark that on this stay: ${formatStayDates(stay, today)}.`}
+      message={`Days under a residence permit or long-stay visa don’t count. If you have one, mark it on the stay that starts on ${formatDate(stay.entryDate)}.`}
       actions={[{ label: 'Open the stay', onPress: () => router.push(`/stay/${stay.id}`) }]}
     />
   );
 }
 
-export function WindowCard({ breakdown }: { breakdown: RuleBreakdown }): ReactElement {
+export function WindowCard({ breakdown, isWhatIf }: { breakdown: RuleBreakdown; isWhatIf: boolean }): ReactElement {
   const { windowLabel, chart, chartCaption } = breakdown;
   return (
     <Card>
       <Text role="heading" variant="label" color="textTertiary">
         {windowLabel}
       </Text>
-      {chart.kind === 'weighted_years' ? <WeightedYears {...chart} /> : chart.days.length > 0 && <DayGrid {...chart} />}
+      {chart.kind === 'weighted_years' && <WeightedYears {...chart} />}
+      {chart.kind === 'day_grid' && chart.days.length > 0 && (
+        <DayGrid {...chart} referenceLabel={isWhatIf ? 'What-if date' : 'Today'} />
+      )}
       <Text variant="caption" color="textTertiary">
         {chartCaption}
       </Text>
@@ -79,10 +81,10 @@ function StayRow({ stay, dayCount, isExcluded }: BreakdownStay): ReactElement {
     <ListRow
       leading={<Flag countryCode={stay.countryCode} />}
       title={getCountryName(stay.countryCode)}
-      subtitle={isExcluded ? `${dates} · ${days} under a permit` : dates}
+      subtitle={dates}
       trailing={
         isExcluded ? (
-          <Badge label="Not counted" tone="neutral" />
+          <Badge label={`Permit · ${days}`} tone="neutral" />
         ) : (
           <Text variant="numeric" color="textSecondary">
             {days}

@@ -19,7 +19,7 @@ export function createWindowLimit(scope: LimitScope, window: CountingWindow): Da
       while (startDay <= interval.endDay) {
         const endDay = Math.min(interval.endDay, window.getPeriodEndDay(startDay));
         segments.push({
-          startDay: startDay + lagDayCount,
+          startDay,
           endDay: endDay + lagDayCount,
           dependencyStartDay: window.getStartDay(startDay),
         });
@@ -37,6 +37,8 @@ export function createWindowLimit(scope: LimitScope, window: CountingWindow): Da
       getRemainingDayCount: (day, addedStay) =>
         window.getRemainingDayCount(day - lagDayCount, countDays, addedStay && toCountedDays(addedStay)),
       isOverLimit(day, addedStay) {
+        // The midnight before an entry is not part of the stay.
+        if (scope.countsMidnights && day === addedStay?.startDay) return false;
         const countedDay = day - lagDayCount;
         const addedDays = addedStay && toCountedDays(addedStay);
         return (

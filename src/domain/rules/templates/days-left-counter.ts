@@ -8,7 +8,7 @@ import { type LimitCount, countLimit } from '../counting/limit-count';
 import { findOverstays } from '../counting/overstays';
 import type { DayLimitPeriod } from '../rule-instance';
 import { type RuleStatus, getRuleStatus, getWarningThreshold } from '../rule-status';
-import type { CounterFact, EvaluationDates, RuleCounter } from '../rule-template';
+import type { EvaluationDates, RuleCounter } from '../rule-template';
 import {
   NO_SPARE_DAYS,
   type Presence,
@@ -55,6 +55,7 @@ export function evaluateDaysLeftCounter(
   const { remainingDayCount } = count;
   const status = getRuleStatus(remainingDayCount, getWarningThreshold(rule.warnAtDays, limit.maxDayCount));
   const outlook = getOutlook(limit, stays, context);
+  const { nextOverstay } = outlook;
   const protection = remainingDayCount < 0 ? null : outlook.protection;
 
   let wording: CounterWording;
@@ -68,11 +69,16 @@ export function evaluateDaysLeftCounter(
     remainingDayCount,
     limitDate: count.limitDate,
     label: rule.title,
-    statusLabel: remainingDayCount < 0 ? 'Over limit' : STATUS_LABELS[status],
+    statusLabel: getStatusLabel(status, remainingDayCount, nextOverstay !== null),
     progress: { usedDayCount: count.usedDayCount, maxDayCount: limit.maxDayCount },
-    notes: protection ? [describeProtectedStay(protection.stay, today)] : [],
-    warning: outlook.nextOverstay && describeOverstay(outlook.nextOverstay, GOES_OVER_PHRASE, today),
+    notes: protection && protection.stay !== nextOverstay?.stay ? [describeProtectedStay(protection.stay, today)] : [],
+    warning: nextOverstay && describeOverstay(nextOverstay, GOES_OVER_PHRASE, today),
   };
+}
+
+function getStatusLabel(status: RuleStatus, remainingDayCount: number, hasPlannedOverstay: boolean): string {
+  if (remainingDayCount < 0) return 'Over limit';
+  return status === 'green' && hasPlannedOverstay ? 'OK for now' : STATUS_LABELS[status];
 }
 
 function wordDaysLeft(context: CounterContext): CounterWording {
@@ -110,8 +116,8 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
     return { summary: NO_SPARE_DAYS, headline: { value: NO_SPARE_DAYS }, ...wordReturn(context) };
   }
   const prefix = describeDeadline(presence, context);
-  const facts = [{ label: 'Days left before plans', value: formatNumber(count.remainingDayCount) }];
-  if (count.limitDate) facts.push({ label: 'Limit without that trip', value: formatDate(count.limitDate) });
+  const facts = [{ label: 'Without that trip', value: formatDaysLeft(count.remainingDayCount) }];
+  if (count.limitDate) facts.push({ label: 'Then over the limit', value: formatDate(count.limitDate) });
   return {
     summary: `${prefix} ${formatShortDate(lastAllowedDate, today)}`,
     advice: 'a planned trip needs the rest',
@@ -163,13 +169,20 @@ function wordReturn(context: CounterContext): Pick<CounterWording, 'advice' | 'f
   }
 
   const returnDate = findEarliestDate(1);
+  if (!returnDate) return { advice: null, facts: [{ label: 'Earliest return', value: 'After planned stays' }] };
+
+  const returnText = formatShortDate(returnDate, today);
+  if (presence === 'inside') {
+    const label = `If you leave ${describeReferenceDay(context)}`;
+    const facts = [{ label, value: `Return ${formatDate(returnDate)}` }];
+    return { advice: `${lowercaseFirst(label)}, earliest return ${returnText}`, facts };
+  }
+  const facts = [{ label: 'Earliest return', value: formatDate(returnDate) }];
   const fullStayDate = findEarliestDate(limit.maxDayCount);
-  const label = presence === 'inside' ? `Leave ${describeReferenceDay(context)}, return from` : 'Earliest return';
-  const facts: CounterFact[] = [{ label, value: returnDate ? formatDate(returnDate) : 'After planned stays' }];
   if (fullStayDate) {
     facts.push({ label: `Full ${formatCount(limit.maxDayCount, 'day')} from`, value: formatDate(fullStayDate) });
   }
-  return { advice: returnDate && `${lowercaseFirst(label)} ${formatShortDate(returnDate, today)}`, facts };
+  return { advice: `earliest return ${returnText}`, facts };
 }
 
 function endStaysOn(stays: readonly Stay[], date: CalendarDate): Stay[] {

@@ -126,7 +126,7 @@ function wordDaysLeft(context: CounterContext): CounterWording {
       : describeTotal(context),
     facts: [
       { label: `Days left in ${taxYear}`, value: formatNumber(remainingDayCount) },
-      { label: condition, value: limitDate ? `Met ${formatDate(limitDate)}` : `Not met in ${taxYear}` },
+      { label: condition, value: limitDate ? `Met on ${formatDate(limitDate)}` : `Not met in ${taxYear}` },
     ],
   };
 }

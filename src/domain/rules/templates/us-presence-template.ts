@@ -29,6 +29,7 @@ type UsPresenceRule = RuleInstance<'us_substantial_presence'>;
 const PAST_TAX_YEAR_OPTION_COUNT = 10;
 const EXEMPTIONS_NOTE =
   'Exemptions aren’t modelled. Days as an exempt student, teacher or diplomat, in transit, commuting or unable to leave for medical reasons are all counted, and no closer connection or treaty is applied.';
+const PINNED_YEAR_NOTE = 'The planner and the stay editor test each date in its own year, not the chosen one.';
 const TERRITORIES_NOTE = 'Puerto Rico, Guam and the other territories aren’t counted.';
 
 function getTaxYear({ params }: UsPresenceRule, { today, referenceDate = today }: EvaluationDates): number {
@@ -67,6 +68,7 @@ function getBreakdown(rule: UsPresenceRule, stays: readonly Stay[], dates: Evalu
       `Your journal starts on ${formatDate(journalStartDate)}. Add any U.S. stays since 1 Jan ${taxYear - 2}, or the total will be too low.`,
     );
   }
+  if (rule.params.taxYear !== null) notes.push(PINNED_YEAR_NOTE);
 
   return {
     windowLabel: `Three years · ${taxYear - 2} – ${taxYear}`,
