@@ -26,7 +26,7 @@ import {
   getRuleBreakdown,
   getStayVerdict,
 } from './rule-templates';
-import { evaluateSchengen } from './schengen';
+import { evaluateSchengen, forecastSchengen } from './schengen';
 import { evaluateUsPresence } from './us-presence';
 
 // Each journal spans a leap day and a New Year. The Schengen one also spans the accession of Romania.
@@ -216,6 +216,18 @@ test('evaluateSchengen finds the longest stay and the earliest entries in stays 
     expect(isAllowed(toDay(today), result.maxStayDayCount + 1)).toBe(false);
     expect(isEarliest(result.earliestEntryDate, 1)).toBe(true);
     expect(isEarliest(result.earliestFullStayDate, 90)).toBe(true);
+  });
+});
+
+test('the Schengen card leads with a planned stay exactly when the forecast is shorter than the longest stay', () => {
+  assertProperty(schengenScenario, ({ rule, stays, today }) => {
+    const [forecastDayCount] = forecastSchengen(stays, { today, startDate: today, dayCount: 1 });
+
+    const { summary } = evaluateRule(rule, stays, { today });
+
+    expect(/leave by|No days to spare/i.test(summary)).toBe(
+      forecastDayCount < evaluateSchengen(stays, { referenceDate: today }).maxStayDayCount,
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import type { CountryCode } from '../../countries/countries';
-import { type CalendarDate, fromDayNumber, getLaterDate, toDayNumber } from '../../dates/calendar-date';
+import { type CalendarDate, MIN_DATE, fromDayNumber, getLaterDate, toDayNumber } from '../../dates/calendar-date';
 import type { DayInterval } from '../../dates/day-interval';
 import { type StayDates, getEffectiveExitDate } from '../../stays/stay';
 
@@ -75,18 +75,27 @@ export function getCountedEntryDate(scope: LimitScope, stay: CountableStay): Cal
   return getLaterDate(stay.entryDate, countryStartDate);
 }
 
-/** Converts the stays that `limit` counts to day numbers. Most of a long journal is skipped by string comparison. */
+/** Drops the stays that end before the window of `date`, so that a long journal is scanned only once. */
+export function dropStaysBeforeWindow<Entry extends CountableStay>(
+  limit: DayLimit,
+  stays: readonly Entry[],
+  date: CalendarDate,
+): readonly Entry[] {
+  const windowStartDate = fromDayNumber(limit.getWindowStartDay(toDayNumber(date)));
+  if (windowStartDate <= MIN_DATE) return stays;
+  return stays.filter((stay) => stay.exitDate === null || stay.exitDate >= windowStartDate);
+}
+
+/** Converts the stays that `limit` counts to day numbers. */
 export function selectStays<Entry extends CountableStay>(
   limit: DayLimit,
   stays: readonly Entry[],
   { fromDate, openExitDate, untilDate }: SelectionBounds,
 ): StaySelection<Entry> {
   const windowStartDay = limit.getWindowStartDay(toDayNumber(fromDate));
-  const windowStartDate = fromDayNumber(windowStartDay);
   const untilDay = untilDate === undefined ? Infinity : toDayNumber(untilDate);
   const countedStays: CountedStay<Entry>[] = [];
-  for (const stay of stays) {
-    if (stay.exitDate !== null && stay.exitDate < windowStartDate) continue;
+  for (const stay of dropStaysBeforeWindow(limit, stays, fromDate)) {
     const entryDate = getCountedEntryDate(limit, stay);
     if (entryDate === null) continue;
     const startDay = Math.max(toDayNumber(entryDate), windowStartDay);

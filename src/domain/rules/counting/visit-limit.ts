@@ -3,10 +3,10 @@ import type { DayInterval } from '../../dates/day-interval';
 import { getEffectiveExitDate } from '../../stays/stay';
 import { findLowestInteger } from './binary-search';
 import {
+  type CountableStay,
   type DayLimit,
   type DayUsage,
   type LimitScope,
-  type StaySelection,
   type UsageSegment,
   getUncountedDayCount,
 } from './day-limit';
@@ -14,19 +14,30 @@ import {
 /** Tests whether presence that ends on `exitDay` and presence that begins on `entryDay` are different visits. */
 type SeparationTest = (exitDay: number, entryDay: number) => boolean;
 
+/** Stays by entry date. */
+type StayIndex = Map<CalendarDate, CountableStay[]>;
+
 /**
  * Creates a limit on the length of each visit. Stays that overlap or touch are one visit, unless a stay in another
  * country is recorded between them. The date of a same-day border run then belongs to both visits.
  */
 export function createVisitLimit(scope: LimitScope, maxDayCount: number): DayLimit {
   const maxLength = maxDayCount + getUncountedDayCount(scope);
+  const indexCache = new WeakMap<readonly CountableStay[], StayIndex>();
+
+  function getStaysElsewhere(stays: readonly CountableStay[]): StayIndex {
+    const index = indexCache.get(stays) ?? indexStaysElsewhere(scope, stays);
+    indexCache.set(stays, index);
+    return index;
+  }
+
   return {
     ...scope,
     maxDayCount,
     getWindowStartDay: () => toDayNumber(MIN_DATE),
-    createUsage(selection): DayUsage {
-      const isSeparated = createSeparationTest(scope, selection);
-      const visits = groupIntoVisits(selection.countedStays, isSeparated);
+    createUsage({ countedStays, allStays, openExitDate }): DayUsage {
+      const isSeparated = createSeparationTest(() => getStaysElsewhere(allStays), openExitDate);
+      const visits = groupIntoVisits(countedStays, isSeparated);
 
       function getRemainingDayCount(day: number, addedStay?: DayInterval): number {
         const joinedVisit = addedStay && joinVisits(addedStay, visits, isSeparated);
@@ -44,32 +55,28 @@ export function createVisitLimit(scope: LimitScope, maxDayCount: number): DayLim
   };
 }
 
-function createSeparationTest(scope: LimitScope, selection: StaySelection): SeparationTest {
-  let exitDatesByEntryDate: Map<CalendarDate, CalendarDate> | undefined;
+function createSeparationTest(getStaysElsewhere: () => StayIndex, openExitDate: CalendarDate): SeparationTest {
   return (exitDay, entryDay) => {
     if (entryDay < exitDay) return false;
     if (entryDay > exitDay + 1) return true;
-    exitDatesByEntryDate ??= indexStaysElsewhere(scope, selection);
     const returnDate = fromDayNumber(entryDay);
-    return [exitDatesByEntryDate.get(fromDayNumber(exitDay)), exitDatesByEntryDate.get(returnDate)].some(
-      (exitDate) => exitDate !== undefined && exitDate <= returnDate,
+    return [fromDayNumber(exitDay), returnDate].some((date) =>
+      getStaysElsewhere()
+        .get(date)
+        ?.some((stay) => getEffectiveExitDate(stay, openExitDate) <= returnDate),
     );
   };
 }
 
-/** Maps each entry date of a stay outside `scope` to the earliest exit date of such a stay. */
-function indexStaysElsewhere(
-  scope: LimitScope,
-  { allStays, openExitDate }: StaySelection,
-): Map<CalendarDate, CalendarDate> {
-  const exitDatesByEntryDate = new Map<CalendarDate, CalendarDate>();
-  for (const stay of allStays) {
+function indexStaysElsewhere(scope: LimitScope, stays: readonly CountableStay[]): StayIndex {
+  const index: StayIndex = new Map();
+  for (const stay of stays) {
     if (scope.countryStartDates.has(stay.countryCode)) continue;
-    const exitDate = getEffectiveExitDate(stay, openExitDate);
-    const knownExitDate = exitDatesByEntryDate.get(stay.entryDate);
-    if (knownExitDate === undefined || exitDate < knownExitDate) exitDatesByEntryDate.set(stay.entryDate, exitDate);
+    const sameDateStays = index.get(stay.entryDate);
+    if (sameDateStays) sameDateStays.push(stay);
+    else index.set(stay.entryDate, [stay]);
   }
-  return exitDatesByEntryDate;
+  return index;
 }
 
 function groupIntoVisits(stays: readonly DayInterval[], isSeparated: SeparationTest): UsageSegment[] {

@@ -2,7 +2,7 @@ import { type CalendarDate, addDays, toDayNumber } from '../../dates/calendar-da
 import { formatDate, formatDayMonth, formatShortDate } from '../../dates/format-date';
 import type { Stay } from '../../stays/stay';
 import { formatCount, formatNumber, pluralize } from '../../text/format-quantity';
-import { type DayLimit, getUncountedDayCount } from '../counting/day-limit';
+import { type DayLimit, dropStaysBeforeWindow, getUncountedDayCount } from '../counting/day-limit';
 import { forecastStays } from '../counting/forecast';
 import { type LimitCount, countLimit } from '../counting/limit-count';
 import { findOverstays } from '../counting/overstays';
@@ -46,10 +46,11 @@ type CounterWording = Pick<RuleCounter, 'summary' | 'advice' | 'headline' | 'fac
 
 export function evaluateDaysLeftCounter(
   rule: DaysLeftRule,
-  stays: readonly Stay[],
+  allStays: readonly Stay[],
   { today, referenceDate = today }: EvaluationDates,
 ): RuleCounter {
   const { limit } = rule;
+  const stays = dropStaysBeforeWindow(limit, allStays, referenceDate);
   const count = countLimit(limit, stays, referenceDate);
   const context = { ...rule, stays, today, referenceDate, count, presence: getPresence(limit, stays, referenceDate) };
   const { remainingDayCount } = count;
@@ -59,7 +60,7 @@ export function evaluateDaysLeftCounter(
   const protection = remainingDayCount < 0 ? null : outlook.protection;
 
   let wording: CounterWording;
-  if (remainingDayCount < 0) wording = wordOverstay(context);
+  if (remainingDayCount < 0) wording = wordOverstay(context, allStays);
   else if (protection) wording = wordProtectedStay(context, protection.lastAllowedDate);
   else wording = wordDaysLeft(context);
 
@@ -126,11 +127,12 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
   };
 }
 
-function wordOverstay(context: CounterContext): CounterWording {
-  const { count, limit, stays, today, referenceDate } = context;
+/** `allStays` includes those before the window, where the overstay may have begun. */
+function wordOverstay(context: CounterContext, allStays: readonly Stay[]): CounterWording {
+  const { count, limit, today, referenceDate } = context;
   const overDayCount = -count.remainingDayCount;
   const overstayDate =
-    findOverstays(limit, stays, referenceDate).findLast(({ startDate }) => startDate <= referenceDate)?.startDate ??
+    findOverstays(limit, allStays, referenceDate).findLast(({ startDate }) => startDate <= referenceDate)?.startDate ??
     referenceDate;
   const since = `since ${formatShortDate(overstayDate, today)}`;
   const { advice, facts } = wordReturn(context);
@@ -146,9 +148,13 @@ function wordOverstay(context: CounterContext): CounterWording {
   };
 }
 
-/** False when someone outside could make only a day trip that counts no midnight. */
-function allowsEntry({ limit, presence, referenceDate }: CounterContext, lastAllowedDate: CalendarDate): boolean {
-  return presence === 'inside' || !limit.countsMidnights || lastAllowedDate > referenceDate;
+/** False when someone outside could only re-enter for the rest of the day without adding to the count. */
+function allowsEntry(
+  { limit, count, presence, referenceDate }: CounterContext,
+  lastAllowedDate: CalendarDate,
+): boolean {
+  if (presence === 'inside' || lastAllowedDate > referenceDate) return true;
+  return !limit.countsMidnights && count.remainingDayCount > 0;
 }
 
 /** Words the earliest dates on which a new stay breaks neither the limit nor a planned stay. */

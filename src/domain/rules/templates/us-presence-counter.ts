@@ -1,7 +1,8 @@
-import { type CalendarDate, getYear, getYearRange } from '../../dates/calendar-date';
+import { type CalendarDate, getEarlierDate, getYear, getYearRange } from '../../dates/calendar-date';
 import { formatDate, formatShortDate } from '../../dates/format-date';
 import type { Stay } from '../../stays/stay';
 import { formatNumber } from '../../text/format-quantity';
+import { dropStaysBeforeWindow } from '../counting/day-limit';
 import { type RuleStatus, getRuleStatus } from '../rule-status';
 import type { CounterFact, EvaluationDates, RuleCounter } from '../rule-template';
 import {
@@ -38,10 +39,12 @@ type CounterWording = Pick<RuleCounter, 'statusLabel' | 'summary' | 'advice' | '
 
 export function evaluateUsPresenceCounter(
   { taxYear, warnAtDays }: { taxYear: number; warnAtDays: number },
-  stays: readonly Stay[],
+  allStays: readonly Stay[],
   dates: EvaluationDates,
 ): RuleCounter {
   const { today, referenceDate = today } = dates;
+  const earliestDate = getEarlierDate(referenceDate, getYearRange(taxYear).startDate);
+  const stays = dropStaysBeforeWindow(US_PRESENCE_LIMIT, allStays, earliestDate);
   const result = evaluateUsPresence(stays, { ...dates, taxYear });
   const soFar = evaluateUsPresence(stays, { today, referenceDate, taxYear });
   const status = getRuleStatus(result.remainingDayCount, warnAtDays);
