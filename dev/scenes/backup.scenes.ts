@@ -147,7 +147,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await openReview(page);
       await press(page, 'Restore backup');
-      await page.getByText('Reminders are off').waitFor();
+      await page.getByText('Reminders are off').last().waitFor();
     },
   },
 ];

@@ -19,7 +19,7 @@ export function PassphraseField({ isRevealed, onToggleReveal, ...fieldProps }: P
       autoCorrect={false}
       spellCheck={false}
       smartInsertDelete={false}
-      autoComplete="password"
+      autoComplete="current-password"
       trailing={
         onToggleReveal && (
           <IconButton
