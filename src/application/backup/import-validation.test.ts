@@ -121,10 +121,16 @@ test.each([
   ['no chunk for an attachment', buildPlaintext(wallet)],
   ['too few bytes for an attachment', buildPlaintext(wallet, [{ ...chunk, base64: 'AQI=' }])],
   ['too many bytes for an attachment', buildPlaintext(wallet, [{ ...chunk, base64: 'AQIDBA==' }])],
+  ['an empty chunk', buildPlaintext(wallet, [{ ...chunk, base64: '' }, chunk])],
   ['a surplus chunk', buildPlaintext(wallet, [chunk, chunk])],
   ['a chunk of another attachment', buildPlaintext(wallet, [{ ...chunk, attachmentId: 'other' }])],
   ['a chunk that is not base64', buildPlaintext(wallet, [{ ...chunk, base64: 'AQ!ID' }])],
-  ['an oversized chunk line', buildPlaintext(wallet, [{ ...chunk, padding: ' '.repeat(500_000) }])],
+  [
+    'an oversized chunk line',
+    buildPlaintext({ ...wallet, attachments: [{ ...photo, sizeBytes: 375_000 }] }, [
+      { ...chunk, base64: 'A'.repeat(500_000) },
+    ]),
+  ],
   ['no closing line', buildPlaintext(wallet, [chunk]).slice(0, -2)],
   ['text after the closing line', `${buildPlaintext(wallet, [chunk])}\nmore`],
 ])('refuses a plaintext with %s', (_name, plaintext) =>

@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '../yield-to-event-loop';
 
 const TIME_SLICE_MS = 8;
 
-export type ByteStream = AsyncIterable<Uint8Array>;
+export type ByteStream = AsyncGenerator<Uint8Array, void>;
 
 export interface OperationOptions {
   signal?: AbortSignal;

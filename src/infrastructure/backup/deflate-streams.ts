@@ -18,7 +18,8 @@ export async function* deflateStreams(
   storedInput: ByteStream,
 ): ByteStream {
   const output: Uint8Array[] = [];
-  const deflate = new Deflate({ level: 6 }, (bytes) => output.push(bytes));
+  // Without a dictionary, fflate buffers the first 96 KiB and compresses them in one long call.
+  const deflate = new Deflate({ level: 6, dictionary: new Uint8Array() }, (bytes) => output.push(bytes));
   for (const bytes of compressedInput) {
     for (const slice of splitBytes(bytes, SLICE_BYTE_COUNT)) {
       deflate.push(slice);

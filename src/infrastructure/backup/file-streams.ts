@@ -23,6 +23,5 @@ export async function writeFileStream(fileStorage: FileStorage, file: StoredFile
 
 /** Reads `stream` to its end and discards the bytes. */
 export async function drainStream(stream: ByteStream): Promise<void> {
-  const iterator = stream[Symbol.asyncIterator]();
-  while (!(await iterator.next()).done);
+  while (!(await stream.next()).done);
 }

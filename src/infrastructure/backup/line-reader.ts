@@ -12,12 +12,11 @@ export interface LineReader {
 }
 
 export function createLineReader(stream: ByteStream): LineReader {
-  const iterator = stream[Symbol.asyncIterator]();
   let unreadBytes: Uint8Array = new Uint8Array();
 
   async function isAtEnd(): Promise<boolean> {
     while (unreadBytes.length === 0) {
-      const result = await iterator.next();
+      const result = await stream.next();
       if (result.done) return true;
       unreadBytes = result.value;
     }
@@ -40,7 +39,7 @@ export function createLineReader(stream: ByteStream): LineReader {
   }
 
   async function close(): Promise<void> {
-    await iterator.return?.();
+    await stream.return();
   }
 
   return { readLine, isAtEnd, close };

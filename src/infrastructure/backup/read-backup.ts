@@ -4,6 +4,8 @@ import { BackupError, decodeOrThrow } from '../../domain/backup/backup-error';
 import { type BackupRecords, MAX_RECORDS_SIZE_BYTES } from '../../domain/backup/backup-records';
 import { validateBackupRecords } from '../../domain/backup/validate-backup-records';
 import type { Attachment } from '../../domain/documents/attachment';
+import { concatenateBytes, splitBytes } from '../files/byte-arrays';
+import type { Cryptography } from '../services/cryptography';
 import type { StoredFile } from '../services/file-storage';
 import { ATTACHMENT_CHUNK_BYTE_COUNT, CLOSING_LINE } from './backup-format';
 import { decryptStream } from './cipher-streams';
@@ -11,11 +13,12 @@ import type { ByteStream, CodecContext } from './codec-context';
 import { inflateStream } from './deflate-streams';
 import { type LineReader, createLineReader } from './line-reader';
 import { readCiphertext, readEnvelopeHeader } from './read-envelope';
-import { decodeStrictBase64 } from './text-encoding';
+import { BASE64_PIECE_LENGTH, decodeStrictBase64 } from './text-encoding';
 
+const QUOTE = 0x22;
 const MAX_CHUNK_LINE_BYTE_COUNT = 2 * ATTACHMENT_CHUNK_BYTE_COUNT;
 
-const chunkSchema = z.object({ attachmentId: z.string(), base64: z.string().min(1) });
+const chunkSchema = z.strictObject({ attachmentId: z.string(), base64: z.literal('') });
 
 interface ReadBackupOptions {
   getKey: (salt: Uint8Array) => Promise<Uint8Array>;
@@ -40,7 +43,7 @@ export async function readBackup(
     for (const attachment of records.attachments) {
       await onAttachment(attachment, readAttachmentContent(context, lineReader, attachment));
     }
-    const closingLine = await readShortLine(context, lineReader);
+    const closingLine = context.cryptography.decodeUtf8(await readShortLine(lineReader));
     // Reaching the end of the stream is what checks the authentication tag.
     if (closingLine !== CLOSING_LINE || !(await lineReader.isAtEnd())) {
       throw new BackupError('undecryptable', `plaintext must end with "${CLOSING_LINE}" after the last attachment`);
@@ -60,25 +63,43 @@ async function readRecordsJson({ cryptography, checkpoint }: CodecContext, lineR
 }
 
 async function* readAttachmentContent(
-  context: CodecContext,
+  { cryptography }: CodecContext,
   lineReader: LineReader,
   { id, sizeBytes }: Attachment,
 ): ByteStream {
-  for (let remainingByteCount = sizeBytes; remainingByteCount > 0;) {
-    const line = await readShortLine(context, lineReader);
-    const json = line.endsWith(',') ? line.slice(0, -1) : line;
-    const chunk = decodeOrThrow('attachment chunk', () => chunkSchema.parse(JSON.parse(json)));
-    const bytes = decodeStrictBase64(context.cryptography, chunk.base64);
-    if (chunk.attachmentId !== id || bytes.length > remainingByteCount) {
-      throw new BackupError('undecryptable', `chunks of attachment ${id} must total sizeBytes ${sizeBytes}`);
+  let byteCount = 0;
+  while (byteCount < sizeBytes) {
+    const { attachmentId, base64Bytes } = parseChunkLine(cryptography, await readShortLine(lineReader));
+    if (attachmentId !== id)
+      throw new BackupError('undecryptable', `attachmentId must be ${id}, received ${attachmentId}`);
+    for (const piece of splitBytes(base64Bytes, BASE64_PIECE_LENGTH)) {
+      const bytes = decodeStrictBase64(cryptography, cryptography.decodeUtf8(piece));
+      byteCount += bytes.length;
+      yield bytes;
     }
-    remainingByteCount -= bytes.length;
-    yield bytes;
+  }
+  if (byteCount > sizeBytes) {
+    throw new BackupError('undecryptable', `attachment ${id} must have ${sizeBytes} bytes, received ${byteCount}`);
   }
 }
 
-async function readShortLine({ cryptography }: CodecContext, lineReader: LineReader): Promise<string> {
+/** Parses the line without its last string, the value of `base64`, which is returned as bytes. */
+function parseChunkLine(
+  cryptography: Cryptography,
+  line: Uint8Array,
+): { attachmentId: string; base64Bytes: Uint8Array } {
+  const endIndex = line.lastIndexOf(QUOTE);
+  const startIndex = line.lastIndexOf(QUOTE, endIndex - 1) + 1;
+  const text = cryptography.decodeUtf8(concatenateBytes([line.subarray(0, startIndex), line.subarray(endIndex)]));
+  const { attachmentId } = decodeOrThrow('attachment chunk', () =>
+    chunkSchema.parse(JSON.parse(text.replace(/,$/, ''))),
+  );
+  if (startIndex === endIndex) throw new BackupError('undecryptable', `a chunk of ${attachmentId} is empty`);
+  return { attachmentId, base64Bytes: line.subarray(startIndex, endIndex) };
+}
+
+async function readShortLine(lineReader: LineReader): Promise<Uint8Array> {
   const line = await lineReader.readLine(MAX_CHUNK_LINE_BYTE_COUNT);
   if (!line) throw new BackupError('undecryptable', `line exceeds ${MAX_CHUNK_LINE_BYTE_COUNT} bytes`);
-  return cryptography.decodeUtf8(line);
+  return line;
 }

@@ -6,9 +6,8 @@ import type { StoredFile } from '../services/file-storage';
 import { type EnvelopeHeader, FORMAT_NAME, FORMAT_VERSION, IV_BYTE_COUNT, SALT_BYTE_COUNT } from './backup-format';
 import type { ByteStream, CodecContext } from './codec-context';
 import { readFileStream } from './file-streams';
-import { decodeStrictBase64 } from './text-encoding';
+import { BASE64_PIECE_LENGTH, decodeStrictBase64 } from './text-encoding';
 
-const READ_BYTE_COUNT = 128 * 1024;
 /** The limit on the text before the value of `ciphertext`, and on the text after it. */
 const MAX_OUTER_TEXT_LENGTH = 4096;
 
@@ -76,7 +75,7 @@ async function* splitEnvelope(
   let readByteCount = 0;
   let prefix = '';
   let suffix = '';
-  for await (const bytes of readFileStream(fileStorage, file, READ_BYTE_COUNT)) {
+  for await (const bytes of readFileStream(fileStorage, file, BASE64_PIECE_LENGTH)) {
     let text = cryptography.decodeUtf8(bytes);
     if (!prefix) {
       prefix = findCiphertextPrefix(text);

@@ -1,6 +1,9 @@
 import { BackupError, decodeOrThrow } from '../../domain/backup/backup-error';
 import type { Cryptography } from '../services/cryptography';
 
+/** Base64 is converted in pieces of this length, because longer strings outlive young-generation collections. */
+export const BASE64_PIECE_LENGTH = 64 * 1024;
+
 export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }

@@ -6,7 +6,7 @@ import {
 } from '../../domain/backup/backup-records';
 import type { Attachment } from '../../domain/documents/attachment';
 import type { Journal } from '../../domain/journal';
-import { concatenateBytes } from '../files/byte-arrays';
+import { concatenateBytes, splitBytes } from '../files/byte-arrays';
 import type { StoredFile } from '../services/file-storage';
 import {
   ATTACHMENT_CHUNK_BYTE_COUNT,
@@ -21,7 +21,7 @@ import { deriveBackupKey, encryptStream } from './cipher-streams';
 import type { ByteStream, CodecContext } from './codec-context';
 import { deflateStreams } from './deflate-streams';
 import { readFileStream, writeFileStream } from './file-streams';
-import { encodeUtf8 } from './text-encoding';
+import { BASE64_PIECE_LENGTH, encodeUtf8 } from './text-encoding';
 
 const COLLECTION_NAMES = ['stays', 'documents', 'attachments', 'ruleInstances', 'reminders'] as const;
 const RECORDS_PER_BATCH = 100;
@@ -72,7 +72,7 @@ function* stringifyRecords(records: WrittenRecords): Iterable<string> {
   yield `"settings":${JSON.stringify(records.settings)},"attachmentChunks":[`;
 }
 
-/** Each yielded array starts with the end of the previous line. */
+/** Yields the rest of the plaintext, starting with the line feed that ends the records. */
 async function* encodeChunkLines(
   { cryptography, fileStorage }: CodecContext,
   attachments: readonly Attachment[],
@@ -81,8 +81,11 @@ async function* encodeChunkLines(
   for (const { id, localUri } of attachments) {
     const file: StoredFile = { directory: 'attachments', name: localUri };
     for await (const bytes of readFileStream(fileStorage, file, ATTACHMENT_CHUNK_BYTE_COUNT)) {
-      const base64 = cryptography.encodeBase64(bytes);
-      yield encodeUtf8(`${separator}{"attachmentId":${JSON.stringify(id)},"base64":"${base64}"}`);
+      yield encodeUtf8(`${separator}{"attachmentId":${JSON.stringify(id)},"base64":"`);
+      for (const piece of splitBytes(bytes, (BASE64_PIECE_LENGTH / 4) * 3)) {
+        yield encodeUtf8(cryptography.encodeBase64(piece));
+      }
+      yield encodeUtf8('"}');
       separator = ',\n';
     }
   }
