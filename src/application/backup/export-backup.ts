@@ -9,6 +9,7 @@ import { writeBackup } from '../../infrastructure/backup/write-backup';
 import type { StoredFile } from '../../infrastructure/services/file-storage';
 import type { Application } from '../application';
 import { getJournal } from '../journal-store';
+import { formatFileTimestamp } from '../share-file';
 import { type BackupResult, type OperationOptions, assertFreeSpace, runBackupTask } from './backup-result';
 
 export interface ExportedBackup {
@@ -68,7 +69,8 @@ export function exportBackup(
     await verifyBackup(createPhaseContext(WRITE_PROGRESS_FRACTION, 1), stagedFile, key);
 
     const sizeBytes = (await fileStorage.getFileInfo(stagedFile))?.sizeBytes ?? 0;
-    const file: StoredFile = { directory: 'exports', name: buildFileName(application, exportedAt) };
+    const name = `daymark-backup-${formatFileTimestamp(application, exportedAt)}.json`;
+    const file: StoredFile = { directory: 'exports', name };
     await fileStorage.moveFile(stagedFile, file);
     return { file, sizeBytes, exportedAt };
   }
@@ -83,12 +85,4 @@ async function verifyBackup(context: CodecContext, file: StoredFile, key: Uint8A
     if (cause instanceof BackupError && cause.code === 'cancelled') throw cause;
     throw new BackupError('unverified', `${file.name} failed verification`, { cause });
   }
-}
-
-/** "daymark-backup-2027-01-11-143005.json". The seconds keep a saved backup from replacing an earlier one. */
-function buildFileName({ services }: Application, timestamp: number): string {
-  const { date, hour, minute } = services.clock.getTimeZone().toWallClockTime(timestamp);
-  const second = Math.floor(timestamp / 1000) % 60;
-  const time = [hour, minute, second].map((value) => String(value).padStart(2, '0')).join('');
-  return `daymark-backup-${date}-${time}.json`;
 }

@@ -131,7 +131,16 @@ test('deletes staged attachments when cancelled', async () => {
   });
 
   expect(failure).toBe('cancelled');
-  expect(listPaths(application.services)).toEqual(['staging/backup-source']);
+  expect(listPaths(application.services)).toEqual(['staging/import-source']);
+});
+
+test('discards only its own staging files', async () => {
+  const application = await launchWithChosenFile(readFixture());
+  application.services.fileStorage.setBytes('staging/erase-requested', new Uint8Array());
+
+  await discardImport(application);
+
+  expect(listPaths(application.services)).toEqual(['staging/erase-requested']);
 });
 
 test('finishes a running restore before discarding', async () => {

@@ -7,8 +7,7 @@ import { createCodecContext } from '../../infrastructure/backup/codec-context';
 import { writeFileStream } from '../../infrastructure/backup/file-streams';
 import { readBackup } from '../../infrastructure/backup/read-backup';
 import { readEnvelopeHeader } from '../../infrastructure/backup/read-envelope';
-import { clearDirectory } from '../../infrastructure/files/whole-file';
-import type { StorageDirectory, StoredFile } from '../../infrastructure/services/file-storage';
+import type { StoredFile } from '../../infrastructure/services/file-storage';
 import { type Application, defineSingleton } from '../application';
 import { commitChanges, getJournal } from '../journal-store';
 import { runWithRemindersPaused } from '../reminders/reminder-reconciler';
@@ -17,7 +16,9 @@ import { type BackupResult, type OperationOptions, assertFreeSpace, runBackupTas
 
 // An import is chooseBackupFile, stageBackup and restoreBackup, in that order. Only the last changes any data.
 
-const SOURCE_FILE: StoredFile = { directory: 'staging', name: 'backup-source' };
+/** Marks the files of an import, because other features also keep files in `staging`. */
+const STAGED_NAME_PREFIX = 'import-';
+const SOURCE_FILE = getStagedFile('source');
 
 /** Orders the steps, so that `discardImport` never deletes a file that a running step uses. */
 const getImportQueue = defineSingleton(createTaskQueue);
@@ -39,7 +40,7 @@ export function chooseBackupFile(application: Application): Promise<BackupResult
     const pickedFile = result.status === 'picked' ? result.files[0] : undefined;
     if (!pickedFile) return null;
     try {
-      await clearStaging(application);
+      await deleteStagedFiles(application);
       assertFreeSpace(application, pickedFile.sizeBytes ?? 0);
       await fileStorage.copyPickedFile(pickedFile.uri, SOURCE_FILE);
     } finally {
@@ -49,7 +50,7 @@ export function chooseBackupFile(application: Application): Promise<BackupResult
     return { name: pickedFile.name, sizeBytes: (await fileStorage.getFileInfo(SOURCE_FILE))?.sizeBytes ?? 0 };
   }
 
-  return runImportStep(application, pickAndCheck, () => clearStaging(application));
+  return runImportStep(application, pickAndCheck, () => deleteStagedFiles(application));
 }
 
 /**
@@ -70,13 +71,15 @@ export function stageBackup(
       onAttachment(attachment, content) {
         const localUri = buildAttachmentFileName(cryptography.generateId(), attachment.mimeType);
         attachments.push({ ...attachment, localUri });
-        return writeFileStream(fileStorage, { directory: 'staging', name: localUri }, content);
+        return writeFileStream(fileStorage, getStagedFile(localUri), content);
       },
     });
     return { ...records, attachments };
   }
 
-  return runImportStep(application, decryptToStaging, () => deleteFiles(application, 'staging', attachments));
+  return runImportStep(application, decryptToStaging, async () => {
+    for (const { localUri } of attachments) await fileStorage.deleteFile(getStagedFile(localUri));
+  });
 }
 
 /**
@@ -89,13 +92,13 @@ export function restoreBackup(application: Application, records: BackupRecords):
   async function replaceJournal(): Promise<void> {
     await fileStorage.deleteFile(SOURCE_FILE);
     for (const { localUri: name } of records.attachments) {
-      await fileStorage.moveFile({ directory: 'staging', name }, { directory: 'attachments', name });
+      await fileStorage.moveFile(getStagedFile(name), { directory: 'attachments', name });
     }
     const oldAttachments = getJournal(application).attachments;
     await commitChanges(application, (journal) => buildReplacementChanges(journal, records, clock.getTimestamp()));
     // The import has succeeded, so nothing from here on may reject and trigger the rollback.
     await Promise.allSettled([
-      deleteFiles(application, 'attachments', oldAttachments),
+      deleteAttachmentFiles(application, oldAttachments),
       reminderScheduler.dismissDelivered(),
       fileStorage.clearCaches(),
     ]);
@@ -105,8 +108,8 @@ export function restoreBackup(application: Application, records: BackupRecords):
     // The files are referenced when an earlier call has already restored the same records.
     const referencedNames = new Set(getJournal(application).attachments.map(({ localUri }) => localUri));
     const unreferencedAttachments = records.attachments.filter(({ localUri }) => !referencedNames.has(localUri));
-    await deleteFiles(application, 'attachments', unreferencedAttachments);
-    await clearStaging(application);
+    await deleteAttachmentFiles(application, unreferencedAttachments);
+    await deleteStagedFiles(application);
   }
 
   return runImportStep(application, () => runWithRemindersPaused(application, replaceJournal), rollBack);
@@ -115,7 +118,7 @@ export function restoreBackup(application: Application, records: BackupRecords):
 /** Deletes the files of an unfinished import. */
 export async function discardImport(application: Application): Promise<void> {
   // The next launch deletes any file that cannot be deleted now.
-  await getImportQueue(application)(() => clearStaging(application)).catch(() => undefined);
+  await getImportQueue(application)(() => deleteStagedFiles(application)).catch(() => undefined);
 }
 
 function runImportStep<Value>(
@@ -126,14 +129,17 @@ function runImportStep<Value>(
   return getImportQueue(application)(() => runBackupTask(application, task, rollBack));
 }
 
-function clearStaging({ services }: Application): Promise<void> {
-  return clearDirectory(services.fileStorage, 'staging');
+function getStagedFile(name: string): StoredFile {
+  return { directory: 'staging', name: STAGED_NAME_PREFIX + name };
 }
 
-async function deleteFiles(
-  { services }: Application,
-  directory: StorageDirectory,
-  attachments: readonly Attachment[],
-): Promise<void> {
-  for (const { localUri } of attachments) await services.fileStorage.deleteFile({ directory, name: localUri });
+async function deleteStagedFiles({ services }: Application): Promise<void> {
+  for (const file of await services.fileStorage.listFiles('staging')) {
+    if (file.name.startsWith(STAGED_NAME_PREFIX)) await services.fileStorage.deleteFile(file);
+  }
+}
+
+async function deleteAttachmentFiles({ services }: Application, attachments: readonly Attachment[]): Promise<void> {
+  for (const { localUri } of attachments)
+    await services.fileStorage.deleteFile({ directory: 'attachments', name: localUri });
 }

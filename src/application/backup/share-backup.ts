@@ -1,30 +1,20 @@
-import type { SharedFile } from '../../infrastructure/services/sharing';
 import type { Application } from '../application';
-import { runWithSystemUi } from '../system-ui';
+import { saveFileToDevice, shareFile } from '../share-file';
 import { updateSettings } from '../update-settings';
 import type { ExportedBackup } from './export-backup';
 
-/** Opens the share sheet, which does not report whether the user kept the file. */
-export async function shareBackup(application: Application, backup: ExportedBackup): Promise<void> {
-  await runWithSystemUi(application, () => application.services.sharing.shareFile(toSharedFile(application, backup)));
-  await recordExport(application, backup);
-}
+const MIME_TYPE = 'application/json';
 
-export function canSaveToDevice({ services }: Application): boolean {
-  return services.sharing.saveToDevice !== null;
+export async function shareBackup(application: Application, backup: ExportedBackup): Promise<void> {
+  await shareFile(application, backup.file, MIME_TYPE);
+  await recordExport(application, backup);
 }
 
 /** Resolves to false when the user cancels the directory picker. */
 export async function saveBackupToDevice(application: Application, backup: ExportedBackup): Promise<boolean> {
-  const { saveToDevice } = application.services.sharing;
-  if (!saveToDevice) throw new Error('saveBackupToDevice requires sharing.saveToDevice');
-  const outcome = await runWithSystemUi(application, () => saveToDevice(toSharedFile(application, backup)));
-  if (outcome === 'saved') await recordExport(application, backup);
-  return outcome === 'saved';
-}
-
-function toSharedFile({ services }: Application, { file }: ExportedBackup): SharedFile {
-  return { uri: services.fileStorage.getUri(file), name: file.name, mimeType: 'application/json' };
+  const isSaved = await saveFileToDevice(application, backup.file, MIME_TYPE);
+  if (isSaved) await recordExport(application, backup);
+  return isSaved;
 }
 
 async function recordExport(application: Application, { exportedAt }: ExportedBackup): Promise<void> {

@@ -2,7 +2,8 @@ import { type ReactElement, use, useEffect, useEffectEvent, useRef, useState } f
 
 import { useApplication } from '../../application/application';
 import type { ExportedBackup } from '../../application/backup/export-backup';
-import { canSaveToDevice, saveBackupToDevice, shareBackup } from '../../application/backup/share-backup';
+import { saveBackupToDevice, shareBackup } from '../../application/backup/share-backup';
+import { canSaveToDevice } from '../../application/share-file';
 import { useIsAppActive } from '../../application/use-is-app-active';
 import { Button } from '../../shared/components/button';
 import { EmptyState } from '../../shared/components/empty-state';
