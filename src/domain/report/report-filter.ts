@@ -5,7 +5,7 @@ import { type Period, clipStay, getPeriodRange, listStayYears } from '../journey
 import { type Stay, isPlannedStay } from '../stays/stay';
 import { formatCount } from '../text/format-quantity';
 
-export type ReportRange =
+type ReportRange =
   { kind: 'recent'; yearCount: number } | { kind: 'period'; period: Period } | ({ kind: 'custom' } & DateRange);
 
 export interface ReportFilter {
