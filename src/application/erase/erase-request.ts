@@ -2,8 +2,11 @@ import { writeFileBytes } from '../../infrastructure/files/whole-file';
 import type { StoredFile } from '../../infrastructure/services/file-storage';
 import { type Application, defineSingleton } from '../application';
 
-/** A file, because a keychain item would outlive an uninstall and erase the data of a later installation. */
-export const ERASE_MARKER: StoredFile = { directory: 'staging', name: 'erase-requested' };
+/**
+ * A file, because a keychain item would outlive an uninstall and erase the data of a later installation. It is in
+ * `attachments`, which no screen empties when the erase unmounts it.
+ */
+export const ERASE_MARKER: StoredFile = { directory: 'attachments', name: 'erase-requested' };
 
 const getRequestState = defineSingleton(() => ({ isRequested: false }));
 

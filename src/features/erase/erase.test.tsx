@@ -97,6 +97,17 @@ test('shows no screen of the journal after a failed erase', async () => {
   expect(screen.queryByText('Settings', { includeHiddenElements: true })).toBeNull();
 });
 
+test('completes a failed erase at the next launch when the import screen was open', async () => {
+  const services = await renderLockedApp({ url: '/backup/import' });
+  jest.spyOn(services.databaseDriver, 'deleteDatabase').mockRejectedValueOnce(new Error('I/O error'));
+  await press('Forgot your PIN?');
+  await eraseFromLockScreen();
+
+  await launchApp(services);
+
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+});
+
 test('completes a failed erase on retry', async () => {
   const services = await renderApp({ url: '/settings' });
   jest.spyOn(services.databaseDriver, 'deleteDatabase').mockRejectedValueOnce(new Error('I/O error'));
