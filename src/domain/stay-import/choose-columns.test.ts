@@ -53,13 +53,34 @@ test.each([
   ['both dates in one cell', ['Country,Dates', 'France,1–7 Mar 2026'], 'no column of entry dates'],
   ['visa dates only', ['Country,Issued,Expires', `France,${DATES}`], '“Issued” and “Expires”'],
   ['three dates and no header', [`France,2025-12-01,${DATES}`], 'column 2, column 3 and column 4'],
-  ['two countries and no header', [`Spain,France,${DATES}`], 'Column 1 and column 2'],
-  ['two different countries', ['Country,Destination,Entry,Exit', `Spain,France,${DATES}`], 'could each be the country'],
+  ['two countries and no header', [`Spain,France,${DATES}`], 'column 1 and column 2'],
+  [
+    'two different countries',
+    ['Country,Destination,Entry,Exit', `Spain,France,${DATES}`],
+    'different countries in “Country” and “Destination”',
+  ],
   ['only an origin', ['From,To,Start,End', `Spain,Lyon,${DATES}`], 'no column of countries'],
   ['only a nationality', ['Nationality,City,Entry,Exit', `India,Lyon,${DATES}`], 'no column of countries'],
+  [
+    'several travellers',
+    ['Traveller,Country,Entry,Exit', `Me,France,${DATES}`, `Partner,Spain,${DATES}`],
+    'several people',
+  ],
+  [
+    'flights',
+    ['To,Departure,Arrival', 'Spain,2026-02-01 09:00,2026-02-01 12:00', 'UK,2026-02-09,2026-02-09'],
+    'list of flights',
+  ],
+  ['only a passport country', ['Country (passport),City,Entry,Exit', `India,Lyon,${DATES}`], 'no column of countries'],
   ['airport codes', ['Destination,Start,End', `FRA,${DATES}`, `LHR,${DATES}`], 'airport or state codes'],
 ])('refuses a table with %s, and names the cause', (_name, lines, cause) => {
   expect(parseLines(lines)).toMatchObject({ trips: [], problems: [expect.stringContaining(cause)] });
+});
+
+test('reports a cancelled trip instead of counting it', () => {
+  const { problems } = parseLines(['Country,Entry,Exit,Status', `France,${DATES},Cancelled`]);
+
+  expect(problems).toEqual(['2: This trip is marked as cancelled.']);
 });
 
 describe('without a header', () => {

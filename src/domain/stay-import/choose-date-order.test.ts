@@ -43,6 +43,10 @@ test('asks when a mistyped row would turn short trips into long ones', () => {
   expect(result.requiresDateOrder).toBe(true);
 });
 
+test('asks when another row is reversed in both orders, as in swapped columns', () => {
+  expect(parseLines(['Spain,01/03/2026,10/02/2026', 'Italy,09/05/2026,02/05/2026']).requiresDateOrder).toBe(true);
+});
+
 describe('a file with dates in both orders', () => {
   const LINES = [
     'Italy,14/07/2026,28/07/2026',

@@ -24,7 +24,7 @@ export interface DateOrderDecision {
 interface OrderEvidence {
   /** Rows whose dates exist only in this order. */
   exclusiveRows: DatedRow[];
-  /** Rows whose exit precedes the entry in this order only. */
+  /** Rows whose exit precedes the entry in this order. */
   reversedRowCount: number;
   /** The total length of the stays that are valid in both orders. */
   dayCount: number;
@@ -73,10 +73,10 @@ export function* chooseDateOrder(
     }
     const dayFirstNightCount = countNights(dayFirstDates);
     const monthFirstNightCount = countNights(monthFirstDates);
-    if (dayFirstNightCount < 0 && monthFirstNightCount < 0) return;
     if (dayFirstNightCount < 0) dayFirst.reversedRowCount += 1;
-    else if (monthFirstNightCount < 0) monthFirst.reversedRowCount += 1;
-    else {
+    if (monthFirstNightCount < 0) monthFirst.reversedRowCount += 1;
+    if (dayFirstNightCount < 0 && monthFirstNightCount < 0) return;
+    if (dayFirstNightCount >= 0 && monthFirstNightCount >= 0) {
       dayFirst.dayCount += dayFirstNightCount;
       monthFirst.dayCount += monthFirstNightCount;
     }

@@ -74,10 +74,12 @@ function splitDateWords(text: string): string[] {
     .replace(/(\d)t\b/i, '$1');
   // A question mark is a word of its own, so that an uncertain date is reported.
   const words: string[] = normalizeText(dateText.replace(/[.'’]/g, ' ')).match(/\d+|\p{L}+|[?~]/gu) ?? [];
-  const dateWords = words.filter((word) => !FILLER_WORDS.has(word) && !(WEEKDAY_WORDS.has(word) && word !== 'mar'));
+  const dateWords = words.filter(
+    (word) => MONTH_NUMBERS.has(word) || !(FILLER_WORDS.has(word) || WEEKDAY_WORDS.has(word)),
+  );
   // Before another month name, "mar" is Tuesday in French, Spanish or Italian.
-  const [firstWord, ...otherWords] = dateWords;
-  return firstWord === 'mar' && otherWords.some((word) => MONTH_NUMBERS.has(word)) ? otherWords : dateWords;
+  const [firstWord = '', ...otherWords] = dateWords;
+  return WEEKDAY_WORDS.has(firstWord) && otherWords.some((word) => MONTH_NUMBERS.has(word)) ? otherWords : dateWords;
 }
 
 function matchNamedDate(text: string, words: readonly string[]): DateCell | null {

@@ -1,6 +1,8 @@
+import { formatList } from '../text/format-quantity';
 import { isCountryCell } from './country-cell';
 import { isOngoingCell, parseDateCell, parseSerialDateCell } from './date-cell';
 import { DATE_HEADER_KINDS, type HeaderKind, parseHeaderCell } from './header-cell';
+import { quoteCell } from './import-result';
 import type { TableRow } from './read-table';
 import type { Steps } from './steps';
 
@@ -19,7 +21,6 @@ export interface Column {
 }
 
 const SAMPLE_ROW_COUNT = 40;
-const MAX_COLUMN_COUNT = 100;
 
 export function isMajority(values: readonly string[], predicate: (value: string) => unknown): boolean {
   return values.length > 0 && values.filter(predicate).length * 2 >= values.length;
@@ -31,7 +32,7 @@ export function* describeColumns(headerCells: readonly string[], rows: readonly 
   const sample = rows.filter((_, index) => index % stride === 0);
   const columnCount = headerCells.length || Math.max(...sample.map(({ cells }) => cells.length));
   const columns: Column[] = [];
-  for (let index = 0; index < Math.min(columnCount, MAX_COLUMN_COUNT); index++) {
+  for (let index = 0; index < columnCount; index++) {
     const header = headerCells[index] ?? '';
     const kind = parseHeaderCell(header);
     const cells = sample.map((row) => row.cells[index] ?? '');
@@ -54,4 +55,12 @@ export function* describeColumns(headerCells: readonly string[], rows: readonly 
     yield 0;
   }
   return columns;
+}
+
+export function filterByKind(columns: readonly Column[], ...kinds: HeaderKind[]): Column[] {
+  return columns.filter(({ kind }) => kind !== undefined && kinds.includes(kind));
+}
+
+export function listColumns(columns: readonly Column[]): string {
+  return formatList(columns.map(({ header, index }) => (header ? quoteCell(header) : `column ${index + 1}`)));
 }

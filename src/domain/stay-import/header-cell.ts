@@ -26,6 +26,7 @@ const HEADER_NAMES = {
     'country territory|country region|country or region',
   destination: 'destination|destinations|location|place|places|where|ziel|reiseziel|destino|destinazione|bestemming',
   city: 'city|cities|town|towns|stadt|stadte|ort|ville|villes|ciudad|ciudades|citta|cidade|stad|plaats|miasto|город',
+  traveller: 'traveller|traveler|person|passenger|applicant',
   type: 'type|purpose|reason|category|zweck|grund|motif|motivo|tipo|doel|reden',
   notes:
     'notes|note|comment|comments|remarks|remark|description|details|memo|notiz|notizen|bemerkung|bemerkungen|' +
@@ -35,6 +36,8 @@ const HEADER_NAMES = {
 const KINDS_BY_NAME = indexNames(HEADER_NAMES);
 
 export const DATE_HEADER_KINDS: readonly HeaderKind[] = ['entry', 'from', 'departure', 'return', 'end', 'to'];
+
+export const HEADER_ADVICE = 'Name the columns Country, Entry and Exit in the first row.';
 
 const MAX_HEADER_LENGTH = 100;
 
@@ -46,7 +49,7 @@ const FILLER_WORDS = new Set(
 );
 
 // Residence and citizenship forms ask for the dates of each absence, and the countries visited during it.
-const ABSENCE_PATTERN = / (?:(?:from|to|in) )?(?:the )?(?:uk|us|usa|united (?:states|kingdom)|canada|home)$/;
+const ABSENCE_PATTERN = / (?:(?:from|to|in) )?(?:the )?(?:uk|us|usa|united (?:states|kingdom)|canada)$/;
 const FORMAT_HINT_PATTERN = /[([].*[)\]]|\b[dmyjta]{2,4}[-/. ][dmyjta]{2,3}[-/. ][dmyjta]{2,4}\b/i;
 
 const UNRELATED_WORDS = new RegExp(
@@ -57,7 +60,6 @@ const UNRELATED_WORDS = new RegExp(
 function normalizeHeader(text: string): string {
   const spacedText = text
     .normalize('NFKC')
-    .replace(FORMAT_HINT_PATTERN, ' ')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/\b[dl]['’]/gi, '')
     .replaceAll('ı', 'i');
@@ -66,8 +68,8 @@ function normalizeHeader(text: string): string {
 
 /** Accepts a header only when all its words are known, so that "Visa start" and "Port of entry" are not dates. */
 export function parseHeaderCell(text: string): HeaderKind | undefined {
-  if (text === '' || text.length > MAX_HEADER_LENGTH) return undefined;
-  const header = normalizeHeader(text);
+  if (text === '' || text.length > MAX_HEADER_LENGTH || UNRELATED_WORDS.test(normalizeHeader(text))) return undefined;
+  const header = normalizeHeader(text.replace(FORMAT_HINT_PATTERN, ' '));
   if (/^countr(y|ies) (to which )?(you )?(travell?ed|went)( to)?$/.test(header)) return 'country';
   const name = header
     .replace(ABSENCE_PATTERN, (suffix) => (/\b(left|leav|depart|return)/.test(header) ? '' : suffix))

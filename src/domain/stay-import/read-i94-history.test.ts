@@ -71,6 +71,7 @@ test.each([
 test.each([
   ['country names', ['1,2026-08-14,Departure,France', '2,2026-08-02,Arrival,France']],
   ['country codes', ['1,2026-08-14,Departure,FRA', '2,2026-08-02,Arrival,FRA']],
+  ['a country on arrivals only', ['1,2026-08-14,Departure,CDG', '2,2026-08-02,Arrival,France']],
   ['other airports', ['Date,Type,Location', '2026-08-14,Departure,Heathrow', '2026-08-02,Arrival,Heathrow']],
 ])('does not read a log of crossings with %s as stays in the United States', (_name, lines) => {
   expect(parseLines(lines).trips).toEqual([]);

@@ -52,12 +52,18 @@ function isI94History(rows: readonly TableRow[]): boolean {
   const hasI94Layout =
     crossings.some(({ rowNumber }) => rowNumber !== null) ||
     isMajority(details, (text) => PORT_CODE_PATTERN.test(text));
-  // Some port codes are also alpha-3 country codes.
-  const hasCountries =
-    crossings.every((crossing) => crossing.details.some(isCountryCell)) ||
-    details.some((text) => text.length !== 3 && isCountryCell(text));
   const hasCountryHeader = rows.some(({ cells }) => cells.length > 2 && cells.map(parseHeaderCell).includes('country'));
-  return hasI94Layout && !hasCountries && !hasCountryHeader;
+  return hasI94Layout && !hasCountries(crossings) && !hasCountryHeader;
+}
+
+/** A few port codes are also alpha-3 country codes, and a few ports are in a territory such as Guam. */
+function hasCountries(crossings: readonly Crossing[]): boolean {
+  const countryCells = crossings
+    .filter(({ details }) => details.length > 0)
+    .map(({ details }) => details.find(isCountryCell));
+  const countries = countryCells.filter((text) => text !== undefined);
+  const nameCount = countries.filter((text) => text.length !== 3).length;
+  return countries.length * 2 > countryCells.length || nameCount * 4 > countryCells.length;
 }
 
 function getValues({ cells }: TableRow): string[] {

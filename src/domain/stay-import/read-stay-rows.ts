@@ -1,10 +1,11 @@
 import { COUNTRIES } from '../countries/countries';
 import type { StayFields } from '../stays/stay';
 import type { DatedRow } from './choose-date-order';
-import { type ColumnLayout, HEADER_ADVICE, chooseColumns } from './choose-columns';
+import { type ColumnLayout, chooseColumns } from './choose-columns';
 import { describeCountryProblem, parseCountryCell } from './country-cell';
 import { type DateCell, isOngoingCell, parseDateCell, parseSerialDateCell } from './date-cell';
 import { describeColumns } from './describe-columns';
+import { HEADER_ADVICE } from './header-cell';
 import { MAX_IMPORT_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from './import-limits';
 import { type ImportError, ImportRefusalError, type SourceLine, createImportError, quoteCell } from './import-result';
 import type { TableRow } from './read-table';
@@ -26,6 +27,8 @@ interface StayRows {
 /** The app's own travel history report, whose country names are exact and whose city names can hold commas. */
 const REPORT_HEADERS = ['country', 'cities', 'entry', 'exit', 'days', 'purpose'];
 const CODES_BY_REPORT_NAME = new Map(COUNTRIES.map(({ name, code }) => [name, code]));
+
+const CANCELLED_PATTERN = /^(cancell?ed|storniert|annulé|cancelado|annullato)$/i;
 
 export function* readStayRows(rows: readonly TableRow[]): Steps<StayRows> {
   const { sections, ignoredLines } = yield* scaleSteps(splitSections(rows), 0, 0.2);
@@ -60,6 +63,7 @@ export function* readStayRows(rows: readonly TableRow[]): Steps<StayRows> {
 /** Returns the row, or the reason why it cannot be read. */
 function readStayRow(row: TableRow, layout: ColumnLayout, isReport: boolean): StayRow | string {
   if (row.hasUnclosedQuote) return 'A quotation mark opens a cell, but none closes it at the end of the cell.';
+  if (row.cells.some((cell) => CANCELLED_PATTERN.test(cell))) return 'This trip is marked as cancelled.';
   const getCell = (index: number | undefined): string => (index === undefined ? '' : (row.cells[index] ?? ''));
 
   const countryText = getCell(layout.countryIndex);

@@ -50,10 +50,10 @@ test('reports a row with a country and no dates, even when its notes mention a t
 });
 
 test.each([
-  ['the city', 'Country,City,Entry,Exit', 'France,Paris,2026-03-01,2026-03-07', 'Italy,2026-04-10,2026-04-30'],
-  ['the booking date', 'Country,Booked,Entry,Exit', 'France,2026-01-01,2026-03-01,2026-03-07', ITALY.slice(0, -1)],
-  ['nothing but with an extra comma', HEADER, FRANCE, 'Italy,2026-04-10,,2026-04-30'],
-])('reports a row without %s instead of reading it as ongoing', (_name, ...lines) => {
+  ['no city cell', 'Country,City,Entry,Exit', 'France,Paris,2026-03-01,2026-03-07', 'Italy,2026-04-10,2026-04-30'],
+  ['no booking cell', 'Country,Booked,Entry,Exit', 'France,2026-01-01,2026-03-01,2026-03-07', ITALY.slice(0, -1)],
+  ['an extra comma', HEADER, FRANCE, 'Italy,2026-04-10,,2026-04-30'],
+])('reports a row with %s instead of reading it as ongoing', (_name, ...lines) => {
   expect(parseLines(lines).problems).toEqual(['3: A date is in the wrong column. A cell is missing or extra.']);
 });
 
@@ -86,6 +86,10 @@ describe('quotes', () => {
 describe('limits', () => {
   test('accepts 20,000 rows below a title and a header', () => {
     expect(parseLines(['My trips', HEADER, ...Array(20_000).fill(FRANCE), '']).stays).toHaveLength(20_000);
+  });
+
+  test('does not count the lines inside a quoted cell as rows', () => {
+    expect(parseLines([HEADER, ...Array(8000).fill(`${FRANCE}"a\n""b""\nc"`)]).stays).toHaveLength(8000);
   });
 
   test.each([20_001, 100_000])('refuses %d rows', (rowCount) => {

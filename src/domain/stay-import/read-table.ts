@@ -16,6 +16,7 @@ export interface TableRow extends SourceLine {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LINE_COUNT = 30;
 const MAX_SAMPLE_LENGTH = 20_000;
+const MAX_COLUMN_COUNT = 100;
 const BATCH_LINE_COUNT = 128;
 /** The exact row limit applies once titles and headers are known. This one stops a much longer input early. */
 const MAX_TABLE_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 100;
@@ -45,7 +46,7 @@ export function* readTable(text: string): Steps<TableRow[]> {
 
     for (const cells of validRows) {
       const rowText = cells.join(delimiter);
-      if (hasContent(rowText)) rows.push(createRow(lines, lineIndex, cells.map(cleanCell), false));
+      if (hasContent(rowText)) rows.push(createRow(lines, lineIndex, cells, false));
       lineIndex += rowText.includes('\n') ? rowText.split('\n').length : 1;
     }
 
@@ -74,13 +75,17 @@ function assertRowCount(text: string): void {
 }
 
 function createRow(lines: readonly string[], lineIndex: number, cells: string[], hasUnclosedQuote: boolean): TableRow {
-  return { lineNumber: lineIndex + 1, text: lines[lineIndex] ?? '', cells, hasUnclosedQuote };
+  return { lineNumber: lineIndex + 1, text: lines[lineIndex] ?? '', cells: cleanCells(cells), hasUnclosedQuote };
 }
 
 function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
   // papaparse does not see an opening quote that follows a space.
   const unpaddedText = text.includes(' "') ? text.replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"') : text;
   return Papa.parse<string[]>(unpaddedText, { delimiter, newline: '\n' });
+}
+
+function cleanCells(cells: readonly string[]): string[] {
+  return cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
 }
 
 /** Removes the two escapes that keep a cell as text in a spreadsheet: ="…" and a leading apostrophe. */
@@ -93,7 +98,7 @@ function cleanCell(cell: string): string {
 function hasEmbeddedRow(cell: string, delimiter: string): boolean {
   if (!cell.includes('\n')) return false;
   const [, ...continuationLines] = cell.split('\n');
-  return continuationLines.some((line) => isStayLike(line.split(delimiter).map(cleanCell)));
+  return continuationLines.some((line) => isStayLike(cleanCells(line.split(delimiter))));
 }
 
 export function isStayLike(cells: readonly string[]): boolean {

@@ -1,7 +1,7 @@
 /** A computation that can pause between steps. Each step yields the completed fraction, from 0 to 1. */
 export type Steps<Result> = Generator<number, Result, void>;
 
-export const ITEMS_PER_STEP = 50;
+const ITEMS_PER_STEP = 50;
 
 export function* forEachInSteps<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Steps<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STEP) {

@@ -61,7 +61,7 @@ export function PreviewList({ plan, summary, onCorrect }: PreviewListProps): Rea
         buildSection('Overlapping, still added', groups.overlapping, renderAddition),
         buildSection('Ready to add', groups.ready, renderAddition),
         buildSection('Duplicates, skipped', plan.duplicates, (stay) => <StayRow stay={stay} today={today} />),
-        buildSection('Headings, skipped', plan.ignoredLines, (line) => <IgnoredRow line={line} />),
+        buildSection('Headings and totals', plan.ignoredLines, (line) => <IgnoredRow line={line} />),
       ]}
     />
   );

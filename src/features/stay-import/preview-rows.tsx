@@ -149,17 +149,11 @@ function DateChip({ verb, correction, onPress }: DateChipProps): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ fontScale }) => ({
+const useStyles = createStyleHook(({ fontScale, isLargeText }) => ({
   row: { paddingVertical: spacing.md, gap: spacing.sm },
   stayRow: { flexDirection: 'row', gap: spacing.md },
   flag: { height: 24 * fontScale, justifyContent: 'center' },
   content: { flex: 1, gap: spacing.sm },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
+  titleRow: isLargeText ? {} : { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: isLargeText ? {} : { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import type { DateOrder } from '../../domain/stay-import/date-cell';
 import type { StayCorrection } from '../../domain/stay-import/import-result';
 import type { ImportPlan, StayAddition } from '../../domain/stay-import/plan-stay-import';
 import { formatCount, pluralize } from '../../domain/text/format-quantity';
+import { Button } from '../../shared/components/button';
 import { Card, Divider } from '../../shared/components/card';
 import { Notice } from '../../shared/components/notice';
 import { StatisticsRow } from '../../shared/components/statistics-row';
@@ -70,23 +71,24 @@ export function PreviewSummary({
         />
       )}
       {openEnded.length > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatCount(openEnded.length, 'stay')} would run until today`}
-          message="With no exit date, a stay runs across your later ones and makes your day counts too high."
-          actions={[
-            {
-              label: `End ${pluralize(openEnded.length, 'it', 'each')} when the next stay begins`,
-              onPress: () => onCorrect(openEnded.map(endAtNextEntry)),
-            },
-          ]}
-        />
+        <>
+          <Notice
+            tone="warning"
+            title={`${formatCount(openEnded.length, 'stay')} would run until today`}
+            message="With no exit date, a stay runs across your later ones and makes your day counts too high."
+          />
+          <Button
+            label={`End ${pluralize(openEnded.length, 'it', 'each')} when the next stay begins`}
+            variant="secondary"
+            onPress={() => onCorrect(openEnded.map(endAtNextEntry))}
+          />
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 14 },
+  summary: { paddingTop: spacing.lg, gap: 14 },
   statistics: { marginTop: spacing.sm, gap: spacing.md },
 });

@@ -46,6 +46,9 @@ export function SourceStep({
 
   return (
     <>
+      {refusal && !isPasteRefused && (
+        <Notice tone="danger" title={`Couldn’t import ${refusal.sourceName}`} message={refusal.message} />
+      )}
       <Card isFeatured style={styles.card}>
         <Text role="heading" variant="headline">
           Bring your history in
@@ -70,9 +73,6 @@ export function SourceStep({
           ))}
         </View>
         <Button label="Choose a CSV file" icon="folder" isBusy={isPicking} onPress={onChooseFile} />
-        {refusal && !isPasteRefused && (
-          <Notice tone="danger" title={`Couldn’t import ${refusal.sourceName}`} message={refusal.message} />
-        )}
       </Card>
       <TextField
         label="Or paste your stays"

@@ -1,0 +1,15 @@
+import { screen } from 'expo-router/testing-library';
+
+import { renderApp } from '../../../test/render-app';
+
+const mockLoadModule = jest.fn();
+jest.mock('papaparse', () => mockLoadModule('papaparse'));
+jest.mock('isutf8', () => mockLoadModule('isutf8'));
+jest.mock('@exodus/bytes/encoding-lite.js', () => mockLoadModule('@exodus/bytes'));
+
+test('opens Home without loading the table and text libraries', async () => {
+  await renderApp();
+
+  expect(screen.getByText('Add your first stay')).toBeOnTheScreen();
+  expect(mockLoadModule).not.toHaveBeenCalled();
+});
