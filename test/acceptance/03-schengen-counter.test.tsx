@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { COLORS_BY_SCHEME } from '../../src/shared/theme/colors';
 import { buildSchengenRule, buildStay } from '../fakes/builders';
@@ -8,9 +8,9 @@ import { pickDate, press } from '../user-actions';
 const stays = [buildStay('DE', '2028-01-01', '2028-02-29'), buildStay('IT', '2028-04-01', '2028-04-30')];
 
 function expectNinetyDaysInRed(role) {
-  const card = screen.getByRole(role, { name: /At limit\. No days left\. 90 of 90 days used\./ });
-  expect(card).toBeOnTheScreen();
-  expect(screen.getByText('No days left')).toHaveStyle({ color: COLORS_BY_SCHEME.light.danger });
+  const card = within(screen.getByRole(role, { name: 'Schengen 90/180 · At limit' }));
+  expect(card.getByLabelText('90 of 90 days used')).toBeOnTheScreen();
+  expect(card.getByText('No days left')).toHaveStyle({ color: COLORS_BY_SCHEME.light.danger });
 }
 
 test('shows 90 days used, none left and a red status on Home on 30 April 2028', async () => {

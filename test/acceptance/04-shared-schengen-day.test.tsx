@@ -11,9 +11,9 @@ test('counts a date shared by two Schengen stays once', async () => {
     ruleInstances: [buildSchengenRule()],
   });
 
-  await press(/^Schengen 90\/180,/);
+  await press('Schengen 90/180 · On track');
 
-  expect(screen.getByRole('group', { name: /70 days left\. 20 of 90 days used\./ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('20 of 90 days used')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'France' })).toHaveTextContent(/10 days$/);
   expect(screen.getByRole('button', { name: 'Spain' })).toHaveTextContent(/11 days$/);
   expect(screen.getByText('A day that belongs to two stays counts once.')).toBeOnTheScreen();

@@ -19,13 +19,13 @@ test('shows no rule card and schedules no reminder while the template is disable
 
   expect(screen.getByText('Portugal')).toBeOnTheScreen();
   expect(screen.queryByText(/days left/)).toBeNull();
-  expect(screen.queryByRole('button', { name: /days used/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Schengen 90\/180 ·/ })).toBeNull();
   expect(notifications).toEqual([]);
 });
 
 test('shows the card and schedules reminders for the same stays once it is enabled', async () => {
   const notifications = await openHomeNearLimit(true);
 
-  expect(screen.getByRole('button', { name: /^Schengen 90\/180, Near limit\. 6 days left/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Schengen 90/180 · Near limit' })).toBeOnTheScreen();
   expect(notifications).not.toEqual([]);
 });

@@ -20,7 +20,7 @@ test('shows a total of 190.00 and the status met for 2028', async () => {
 
   await press(/^U\.S\. substantial presence:/);
 
-  expect(screen.getByRole('group', { name: /^U\.S\. presence 2028, Met\. 190\.00 of 183\./ })).toBeOnTheScreen();
+  expect(screen.getByRole('group', { name: 'U.S. presence 2028 · Met' })).toHaveTextContent(/190\.00 ?of 183/);
   expect(screen.getByLabelText('2028: 120 days, counted as 120.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('2027: 120 days, counted as 40.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('2026: 180 days, counted as 30.00')).toBeOnTheScreen();

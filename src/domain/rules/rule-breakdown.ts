@@ -11,7 +11,7 @@ export interface DayGridChart {
   referenceIndex: number | null;
 }
 
-export interface WeightedYear {
+interface WeightedYear {
   year: number;
   dayCount: number;
   /** The year counts as `dayCount` / `divisor`. */

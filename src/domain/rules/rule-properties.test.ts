@@ -17,13 +17,14 @@ import {
   usPresenceModel,
 } from '../../../test/brute-force-limits';
 import { buildCustomRule, buildSchengenRule, buildUsPresenceRule } from '../../../test/fakes/builders';
+import { findOverstays } from './counting/overstays';
 import {
   evaluateRule,
-  findRuleOverstays,
   findStatusChanges,
   forecastRule,
   getPlannedStayVerdicts,
   getRuleBreakdown,
+  getRuleTemplate,
   getStayVerdict,
 } from './rule-templates';
 import { evaluateSchengen, forecastSchengen } from './schengen';
@@ -134,7 +135,7 @@ describe.each(SCENARIOS)('%s agrees with brute force', (_name, scenario) => {
 
   test('on the days over the limit', () => {
     assertProperty(scenario, ({ rule, model, stays, today }) => {
-      const overstays = findRuleOverstays(rule, stays, { today });
+      const overstays = findOverstays(getRuleTemplate(rule).getLimit(rule), stays, today);
 
       expect(listRangeDays(overstays)).toEqual(listOverstayDays(model, toIntervals(stays, today)));
     });

@@ -1,9 +1,8 @@
 import type { CountryCode } from '../countries/countries';
-import type { CalendarDate, DateRange } from '../dates/calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Stay } from '../stays/stay';
 import { type CountableStay, type DayLimit, getCountedEntryDate } from './counting/day-limit';
 import { type ForecastOptions, forecastStays } from './counting/forecast';
-import { findOverstays } from './counting/overstays';
 import { type StatusChange, findStayStatusChanges, projectRemainingDays } from './counting/status-changes';
 import {
   type DraftStay,
@@ -109,15 +108,6 @@ export function getWarningChoice(rule: RuleInstance): { warnAtDays: number; opti
  */
 export function forecastRule(rule: RuleInstance, stays: readonly CountableStay[], options: ForecastOptions): number[] {
   return forecastStays(getLimit(rule), stays, options);
-}
-
-/** Returns every run of recorded days, past or planned, that is over the limit. An ongoing stay ends on `today`. */
-export function findRuleOverstays(
-  rule: RuleInstance,
-  stays: readonly CountableStay[],
-  { today }: { today: CalendarDate },
-): DateRange[] {
-  return findOverstays(getLimit(rule), stays, today);
 }
 
 /**

@@ -16,7 +16,7 @@ export const SCHENGEN_LIMIT = createWindowLimit(
   createRollingWindow(MAX_DAY_COUNT, SCHENGEN_WINDOW_DAY_COUNT),
 );
 
-export interface SchengenEvaluation extends LimitCount {
+interface SchengenEvaluation extends LimitCount {
   /** The first date after the reference date that allows a stay of one day. */
   earliestEntryDate: CalendarDate;
   /** The first date after the reference date that allows a stay of 90 days. */

@@ -19,11 +19,12 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 interface ProgressRingProps {
   usedDayCount: number;
   maxDayCount: number;
+  /** Read by screen readers as part of the card. */
+  label: string;
   color: ColorRole;
 }
 
-/** Decorative: the card that contains it states the same values in its label. */
-export function ProgressRing({ usedDayCount, maxDayCount, color }: ProgressRingProps): ReactElement {
+export function ProgressRing({ usedDayCount, maxDayCount, label, color }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const targetOffset = CIRCUMFERENCE * (1 - Math.min(1, usedDayCount / maxDayCount));
   const dashOffset = useSharedValue(targetOffset);
@@ -35,7 +36,7 @@ export function ProgressRing({ usedDayCount, maxDayCount, color }: ProgressRingP
   const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', stroke: colors[color] };
   const ratio = `${usedDayCount}/${maxDayCount}`;
   return (
-    <View aria-hidden style={styles.ring}>
+    <View role="img" aria-label={label} style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
         <Circle {...circle} strokeWidth={STROKE_WIDTH} strokeOpacity={0.22} />
         {usedDayCount > 0 && (
@@ -48,7 +49,7 @@ export function ProgressRing({ usedDayCount, maxDayCount, color }: ProgressRingP
           />
         )}
       </Svg>
-      <Text variant="numeric" color={color} align="center" maxFontScale={1} style={styles.ratio}>
+      <Text aria-hidden variant="numeric" color={color} align="center" maxFontScale={1} style={styles.ratio}>
         {ratio.length > MAX_ONE_LINE_LENGTH ? ratio.replace('/', '\n/') : ratio}
       </Text>
     </View>

@@ -25,24 +25,13 @@ interface RuleCardProps {
   onPress?: () => void;
 }
 
-function getAccessibilityLabel({ label, statusLabel, headline, progress, facts, notes, warning }: RuleCounter): string {
-  return [
-    `${label}, ${statusLabel}.`,
-    `${[headline.prefix, headline.value, headline.suffix].filter(Boolean).join(' ')}.`,
-    progress && `${progress.usedDayCount} of ${progress.maxDayCount} days used.`,
-    ...notes,
-    ...facts.map((fact) => `${fact.label}: ${fact.value}.`),
-    warning,
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
 export function RuleCard({ counter, onPress }: RuleCardProps): ReactElement {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
   const { headline, progress } = counter;
   const { body, footer, text: color } = STATUS_COLORS[counter.status];
+
+  const progressLabel = progress ? `${progress.usedDayCount} of ${progress.maxDayCount} days used` : '';
 
   const content = (
     <>
@@ -68,10 +57,12 @@ export function RuleCard({ counter, onPress }: RuleCardProps): ReactElement {
               )}
             </View>
           </View>
-          {progress && !isLargeText && <ProgressRing {...progress} color={color} />}
+          {progress && !isLargeText && <ProgressRing {...progress} label={progressLabel} color={color} />}
         </View>
         {progress && isLargeText && (
-          <Text variant="caption" color={color}>{`${progress.usedDayCount} of ${progress.maxDayCount} days used`}</Text>
+          <Text variant="caption" color={color}>
+            {progressLabel}
+          </Text>
         )}
         {counter.notes.map((note) => (
           <Text key={note} variant="caption" color={color}>
@@ -103,13 +94,12 @@ export function RuleCard({ counter, onPress }: RuleCardProps): ReactElement {
     </>
   );
 
-  const props = { 'aria-label': getAccessibilityLabel(counter), style: styles.card };
   return onPress ? (
-    <Touchable {...props} onPress={() => onPress()}>
+    <Touchable onPress={() => onPress()} style={styles.card}>
       {content}
     </Touchable>
   ) : (
-    <View {...props} accessible role="group">
+    <View accessible role="group" style={styles.card}>
       {content}
     </View>
   );

@@ -11,8 +11,8 @@ function renderSchengenDetail(stays) {
   return renderApp({ url, stays, ruleInstances: [buildSchengenRule()] });
 }
 
-function getCard(name) {
-  return screen.getByRole('group', { name });
+function getCard() {
+  return screen.getByRole('group', { name: / · / });
 }
 
 test('names its assumption on a future what-if date', async () => {
@@ -21,7 +21,7 @@ test('names its assumption on a future what-if date', async () => {
   await pickDate('What if it were', '2027-02-10');
 
   expect(screen.getByText('If you are still in Portugal on 10 Feb.')).toBeOnTheScreen();
-  expect(getCard(/50 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/50 ?days left/);
 });
 
 test('ignores later days on a past what-if date', async () => {
@@ -30,7 +30,7 @@ test('ignores later days on a past what-if date', async () => {
   await pickDate('What if it were', '2027-01-03');
 
   expect(screen.getByText('As it stood on 3 Jan. Later days aren’t counted.')).toBeOnTheScreen();
-  expect(getCard(/88 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/88 ?days left/);
 });
 
 test('returns from a what-if date to today', async () => {
@@ -39,7 +39,7 @@ test('returns from a what-if date to today', async () => {
 
   await press('Back to today');
 
-  expect(getCard(/80 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/80 ?days left/);
 });
 
 test('applies a new warning threshold to the status', async () => {
@@ -48,7 +48,7 @@ test('applies a new warning threshold to the status', async () => {
   await press('Warn me at 10 days left');
   await press('At 21 days left', 'radio');
 
-  expect(getCard(/Near limit\. 18 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/Near limit ?18 ?days left/);
 });
 
 test('gives the day grid a text alternative', async () => {
@@ -88,7 +88,7 @@ test('counts a custom limit', async () => {
 
   await renderApp({ url: `/rule/${rule.id}`, stays: [buildStay('TH', '2027-01-02', null)], ruleInstances: [rule] });
 
-  expect(getCard(/^Thailand visit, On track\. 20 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/^Thailand visit · On track ?20 ?days left/);
 });
 
 test('counts nothing for a rule that is off, until it is turned on', async () => {
@@ -97,7 +97,7 @@ test('counts nothing for a rule that is off, until it is turned on', async () =>
 
   await press('Turn on');
 
-  expect(getCard(/80 days left/)).toBeOnTheScreen();
+  expect(getCard()).toHaveTextContent(/80 ?days left/);
 });
 
 test('explains a rule that no longer exists', async () => {

@@ -14,7 +14,7 @@ export interface CountingWindow {
   getRemainingDayCount(day: number, countDays: DayCounter, addedDays?: DayInterval): number;
 }
 
-export interface YearStart {
+interface YearStart {
   /** 1 to 12. */
   startMonth: number;
   startDay: number;

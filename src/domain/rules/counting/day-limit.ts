@@ -1,5 +1,5 @@
 import type { CountryCode } from '../../countries/countries';
-import { type CalendarDate, MIN_DATE, fromDayNumber, getLaterDate, toDayNumber } from '../../dates/calendar-date';
+import { type CalendarDate, fromDayNumber, getLaterDate, toDayNumber } from '../../dates/calendar-date';
 import type { DayInterval } from '../../dates/day-interval';
 import { type StayDates, getEffectiveExitDate } from '../../stays/stay';
 
@@ -39,6 +39,8 @@ export interface DayLimit extends LimitScope {
   maxDayCount: number;
   /** Presence before the returned day has no effect on the counter on `day` or later. */
   getWindowStartDay(day: number): number;
+  /** For a window of no fixed length: stays that end before the returned date have no effect from `date` on. */
+  findHistoryStartDate?(stays: readonly CountableStay[], date: CalendarDate): CalendarDate;
   createUsage(selection: StaySelection): DayUsage;
 }
 
@@ -47,7 +49,7 @@ export interface CountedStay<Entry extends CountableStay = CountableStay> extend
   stay: Entry;
 }
 
-export interface SelectionBounds {
+interface SelectionBounds {
   /** The earliest date that will be evaluated. Days before its window are omitted. */
   fromDate: CalendarDate;
   /** A stay without an exit ends on this date, or on its entry date if that is later. */
@@ -58,7 +60,7 @@ export interface SelectionBounds {
 
 export interface StaySelection<Entry extends CountableStay = CountableStay> {
   countedStays: readonly CountedStay<Entry>[];
-  /** Includes the stays in other countries. */
+  /** Every stay that reaches the window, including those in other countries. */
   allStays: readonly Entry[];
   openExitDate: CalendarDate;
 }
@@ -81,8 +83,8 @@ export function dropStaysBeforeWindow<Entry extends CountableStay>(
   stays: readonly Entry[],
   date: CalendarDate,
 ): readonly Entry[] {
-  const windowStartDate = fromDayNumber(limit.getWindowStartDay(toDayNumber(date)));
-  if (windowStartDate <= MIN_DATE) return stays;
+  const windowStartDate =
+    limit.findHistoryStartDate?.(stays, date) ?? fromDayNumber(limit.getWindowStartDay(toDayNumber(date)));
   return stays.filter((stay) => stay.exitDate === null || stay.exitDate >= windowStartDate);
 }
 
@@ -95,14 +97,15 @@ export function selectStays<Entry extends CountableStay>(
   const windowStartDay = limit.getWindowStartDay(toDayNumber(fromDate));
   const untilDay = untilDate === undefined ? Infinity : toDayNumber(untilDate);
   const countedStays: CountedStay<Entry>[] = [];
-  for (const stay of dropStaysBeforeWindow(limit, stays, fromDate)) {
+  const allStays = dropStaysBeforeWindow(limit, stays, fromDate);
+  for (const stay of allStays) {
     const entryDate = getCountedEntryDate(limit, stay);
     if (entryDate === null) continue;
     const startDay = Math.max(toDayNumber(entryDate), windowStartDay);
     const endDay = Math.min(toDayNumber(getEffectiveExitDate(stay, openExitDate)), untilDay);
     if (startDay <= endDay) countedStays.push({ stay, startDay, endDay });
   }
-  return { countedStays, allStays: stays, openExitDate };
+  return { countedStays, allStays, openExitDate };
 }
 
 /** Selects the days that the counter on `date` reads: a stay without an exit runs to it, and later days are omitted. */

@@ -12,7 +12,7 @@ export interface ForecastOptions {
 }
 
 /** Tests hypothetical stays. One is allowed when its own days and all later lawful days remain within the limit. */
-export interface Forecaster {
+interface Forecaster {
   /** Returns the latest allowed exit of a stay that begins on `startDay` and is allowed until `allowedUntilDay`. */
   findLastAllowedDay(startDay: number, allowedUntilDay: number): number;
   /** Returns the first recorded day after `addedStay` that it turns into an overstay. */

@@ -1,4 +1,4 @@
-import { type CalendarDate, MIN_DATE, fromDayNumber, toDayNumber } from '../../dates/calendar-date';
+import { type CalendarDate, MIN_DATE, addDays, fromDayNumber, toDayNumber } from '../../dates/calendar-date';
 import type { DayInterval } from '../../dates/day-interval';
 import { getEffectiveExitDate } from '../../stays/stay';
 import { findLowestInteger } from './binary-search';
@@ -7,6 +7,7 @@ import {
   type DayLimit,
   type DayUsage,
   type LimitScope,
+  type StaySelection,
   type UsageSegment,
   getUncountedDayCount,
 } from './day-limit';
@@ -23,21 +24,14 @@ type StayIndex = Map<CalendarDate, CountableStay[]>;
  */
 export function createVisitLimit(scope: LimitScope, maxDayCount: number): DayLimit {
   const maxLength = maxDayCount + getUncountedDayCount(scope);
-  const indexCache = new WeakMap<readonly CountableStay[], StayIndex>();
-
-  function getStaysElsewhere(stays: readonly CountableStay[]): StayIndex {
-    const index = indexCache.get(stays) ?? indexStaysElsewhere(scope, stays);
-    indexCache.set(stays, index);
-    return index;
-  }
-
   return {
     ...scope,
     maxDayCount,
     getWindowStartDay: () => toDayNumber(MIN_DATE),
-    createUsage({ countedStays, allStays, openExitDate }): DayUsage {
-      const isSeparated = createSeparationTest(() => getStaysElsewhere(allStays), openExitDate);
-      const visits = groupIntoVisits(countedStays, isSeparated);
+    findHistoryStartDate: (stays, date) => findChainStartDate(scope, stays, date),
+    createUsage(selection): DayUsage {
+      const isSeparated = createSeparationTest(scope, selection);
+      const visits = groupIntoVisits(selection.countedStays, isSeparated);
 
       function getRemainingDayCount(day: number, addedStay?: DayInterval): number {
         const joinedVisit = addedStay && joinVisits(addedStay, visits, isSeparated);
@@ -55,15 +49,29 @@ export function createVisitLimit(scope: LimitScope, maxDayCount: number): DayLim
   };
 }
 
-function createSeparationTest(getStaysElsewhere: () => StayIndex, openExitDate: CalendarDate): SeparationTest {
+/** Follows touching stays back from `date`, and returns the day before the first of them. */
+function findChainStartDate(scope: LimitScope, stays: readonly CountableStay[], date: CalendarDate): CalendarDate {
+  const latestFirst = stays
+    .filter((stay) => scope.countryStartDates.has(stay.countryCode))
+    .map((stay) => ({ entryDate: stay.entryDate, exitDate: stay.exitDate ?? date }))
+    .sort((first, second) => Number(first.exitDate < second.exitDate) - Number(first.exitDate > second.exitDate));
+  let startDate = addDays(date, -1);
+  for (const { entryDate, exitDate } of latestFirst) {
+    if (exitDate < startDate) break;
+    if (entryDate <= startDate) startDate = addDays(entryDate, -1);
+  }
+  return startDate;
+}
+
+function createSeparationTest(scope: LimitScope, { allStays, openExitDate }: StaySelection): SeparationTest {
+  let staysElsewhere: StayIndex | undefined;
   return (exitDay, entryDay) => {
     if (entryDay < exitDay) return false;
     if (entryDay > exitDay + 1) return true;
+    const index = (staysElsewhere ??= indexStaysElsewhere(scope, allStays));
     const returnDate = fromDayNumber(entryDay);
     return [fromDayNumber(exitDay), returnDate].some((date) =>
-      getStaysElsewhere()
-        .get(date)
-        ?.some((stay) => getEffectiveExitDate(stay, openExitDate) <= returnDate),
+      index.get(date)?.some((stay) => getEffectiveExitDate(stay, openExitDate) <= returnDate),
     );
   };
 }

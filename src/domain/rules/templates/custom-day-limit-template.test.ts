@@ -1,5 +1,5 @@
 import { buildCustomRule, buildStay } from '../../../../test/fakes/builders';
-import { evaluateRule, findRuleOverstays, forecastRule } from '../rule-templates';
+import { evaluateRule, forecastRule, getRuleBreakdown } from '../rule-templates';
 
 function getUsedDayCount(rule, stays, today) {
   return evaluateRule(rule, stays, { today }).progress.usedDayCount;
@@ -30,7 +30,7 @@ describe('a limit per visit', () => {
       buildStay('TH', '2027-01-31', null),
     ];
 
-    expect(findRuleOverstays(rule, stays, { today: '2027-02-04' })).toEqual([
+    expect(getRuleBreakdown(rule, stays, { today: '2027-02-04' }).overstays).toEqual([
       { startDate: '2027-01-31', endDate: '2027-01-31' },
     ]);
   });

@@ -6,7 +6,6 @@ import { formatNumber } from '../../text/format-quantity';
 import { getStartYear, getYearStartDay } from '../counting/counting-window';
 import {
   type CountedStay,
-  type DayLimit,
   getUncountedDayCount,
   isExcludedByPermit,
   selectStays,
