@@ -8,6 +8,7 @@ import { getRuleTemplate } from '../../domain/rules/rule-templates';
 import { Button } from '../../shared/components/button';
 import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { useFeedback } from '../../shared/overlays/feedback';
+import { spacing } from '../../shared/theme/metrics';
 
 const OPEN_ERROR = { title: 'Couldn’t open the page', message: 'Check that your phone has a browser, then try again.' };
 
@@ -38,4 +39,4 @@ export function ReferenceLink({ rule }: { rule: RuleInstance }): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', maxWidth: '100%' } });
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: spacing.sm } });

@@ -121,7 +121,7 @@ const useStyles = createStyleHook(({ colors, isLargeText }) => ({
     rowGap: spacing.sm,
     columnGap: spacing.xl,
   },
-  fact: isLargeText ? {} : { flex: 1, justifyContent: 'space-between' },
+  fact: isLargeText ? {} : { flex: 1 },
   separator: { position: 'absolute', top: 2, bottom: 2, left: -spacing.md, width: 1, opacity: 0.25 },
   warning: {
     paddingHorizontal: spacing.lg,

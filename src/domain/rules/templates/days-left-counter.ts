@@ -1,4 +1,4 @@
-import { type CalendarDate, addDays, toDayNumber } from '../../dates/calendar-date';
+import { type CalendarDate, addDays, getYear, toDayNumber } from '../../dates/calendar-date';
 import { formatDate, formatDayMonth, formatShortDate } from '../../dates/format-date';
 import type { Stay } from '../../stays/stay';
 import { formatCount, formatNumber, pluralize } from '../../text/format-quantity';
@@ -116,13 +116,18 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
   if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
     return { summary: NO_SPARE_DAYS, headline: { value: NO_SPARE_DAYS }, ...wordReturn(context) };
   }
+  const year = getYear(lastAllowedDate);
   const prefix = describeDeadline(presence, context);
   const facts = [{ label: 'Without that trip', value: formatDaysLeft(count.remainingDayCount) }];
   if (count.limitDate) facts.push({ label: 'Then over the limit', value: formatDate(count.limitDate) });
   return {
     summary: `${prefix} ${formatShortDate(lastAllowedDate, today)}`,
     advice: 'a planned trip needs the rest',
-    headline: { prefix, value: formatDayMonth(lastAllowedDate), suffix: lastAllowedDate.slice(0, 4) },
+    headline: {
+      prefix,
+      value: formatDayMonth(lastAllowedDate),
+      suffix: year === getYear(today) ? undefined : String(year),
+    },
     facts,
   };
 }

@@ -128,7 +128,7 @@ function wordDaysLeft(context: CounterContext): CounterWording {
       ? `${lowercaseFirst(condition)}, met on ${formatShortDate(limitDate, today)}`
       : describeTotal(context),
     facts: [
-      { label: `Days left in ${taxYear}`, value: formatNumber(remainingDayCount) },
+      { label: 'U.S. days left', value: formatNumber(remainingDayCount) },
       { label: condition, value: limitDate ? `Met on ${formatDate(limitDate)}` : `Not met in ${taxYear}` },
     ],
   };
