@@ -93,6 +93,11 @@ export const scenes: Scene[] = [
     await attachSpecimens(page);
     await page.getByRole('button', { name: 'Add attachment' }).scrollIntoViewIfNeeded();
   }),
+  buildEditorScene('editor-date-error', async (page) => {
+    await pickDate(page, 'Expires', '2025-03-05');
+    await page.getByRole('radio', { name: 'Visa' }).scrollIntoViewIfNeeded();
+    await press(page, 'Save');
+  }),
   buildEditorScene('editor-long-text', (page) => press(page, 'Show number'), LONG_TEXT_FIELDS),
   buildEditorScene('editor-no-reminder-left', undefined, { expiryDate: addDays(PREVIEW_TODAY, 3) }),
   buildEditorScene('editor-attaching', openUnansweredCamera),

@@ -64,7 +64,7 @@ export function watchDraft(
   };
 }
 
-export interface RestoredDrafts {
+interface RestoredDrafts {
   /** In navigation stack order. */
   drafts: DocumentDraft[];
   rejectedFiles: RejectedFile[];

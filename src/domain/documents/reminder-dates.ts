@@ -5,7 +5,7 @@ import { type DocumentFields, MAX_REMINDER_OFFSET_DAYS } from './document';
 /** The local hour at which a reminder fires. */
 export const REMINDER_HOUR = 9;
 
-export interface ReminderDate {
+interface ReminderDate {
   offsetDays: number;
   date: CalendarDate;
 }

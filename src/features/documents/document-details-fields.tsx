@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { useJournal } from '../../application/journal-store';
 import { type CountryCode, getCountryName } from '../../domain/countries/countries';
@@ -27,9 +28,17 @@ interface DocumentDetailsFieldsProps {
   errors: FieldErrors<DocumentFields>;
   today: CalendarDate;
   onChange: (changes: Partial<DocumentFields>) => void;
+  /** Receives the vertical position of the date fields within the parent. */
+  onDatesLayout: (y: number) => void;
 }
 
-export function DocumentDetailsFields({ fields, errors, today, onChange }: DocumentDetailsFieldsProps): ReactElement {
+export function DocumentDetailsFields({
+  fields,
+  errors,
+  today,
+  onChange,
+  onDatesLayout,
+}: DocumentDetailsFieldsProps): ReactElement {
   return (
     <>
       <ChoiceChips label="Type" options={KIND_OPTIONS} value={fields.kind} onChange={(kind) => onChange({ kind })} />
@@ -43,24 +52,26 @@ export function DocumentDetailsFields({ fields, errors, today, onChange }: Docum
         onChangeText={(title) => onChange({ title })}
       />
       <DocumentNumberField value={fields.number} error={errors.number} onChange={(number) => onChange({ number })} />
-      <FieldRow>
-        <DateField
-          label="Issued"
-          today={today}
-          value={fields.issueDate}
-          error={errors.issueDate}
-          onChange={(issueDate) => onChange({ issueDate })}
-          onClear={() => onChange({ issueDate: null })}
-        />
-        <DateField
-          label="Expires"
-          today={today}
-          value={fields.expiryDate}
-          error={errors.expiryDate}
-          onChange={(expiryDate) => onChange({ expiryDate })}
-          onClear={() => onChange({ expiryDate: null })}
-        />
-      </FieldRow>
+      <View onLayout={({ nativeEvent }) => onDatesLayout(nativeEvent.layout.y)}>
+        <FieldRow>
+          <DateField
+            label="Issued"
+            today={today}
+            value={fields.issueDate}
+            error={errors.issueDate}
+            onChange={(issueDate) => onChange({ issueDate })}
+            onClear={() => onChange({ issueDate: null })}
+          />
+          <DateField
+            label="Expires"
+            today={today}
+            value={fields.expiryDate}
+            error={errors.expiryDate}
+            onChange={(expiryDate) => onChange({ expiryDate })}
+            onClear={() => onChange({ expiryDate: null })}
+          />
+        </FieldRow>
+      </View>
     </>
   );
 }

@@ -17,6 +17,7 @@ import {
 } from '../../domain/documents/document-draft';
 import { validateDocument } from '../../domain/documents/document-schema';
 import { formatCount } from '../../domain/text/format-quantity';
+import type { FieldErrors } from '../../domain/validation/field-schemas';
 import { Button } from '../../shared/components/button';
 import { Notice } from '../../shared/components/notice';
 import { TextField } from '../../shared/components/text-field';
@@ -25,6 +26,7 @@ import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { useDiscardGuard } from '../../shared/hooks/use-discard-guard';
 import { type ScreenScrollView, StackScreen } from '../../shared/layout/stack-screen';
 import { useFeedback } from '../../shared/overlays/feedback';
+import { spacing } from '../../shared/theme/metrics';
 import { AttachmentSourceSheet } from './attachment-source-sheet';
 import { AttachmentsField } from './attachments-field';
 import { DocumentDetailsFields } from './document-details-fields';
@@ -45,12 +47,13 @@ export function DocumentEditor({ storedDocument, restoredDraft }: DocumentEditor
   const today = useToday();
   const { showDialog, showError, showToast } = useFeedback();
   const scrollViewRef = useRef<ScreenScrollView>(null);
+  const datesYRef = useRef(0);
   const [draft, setDraft] = useState(() => restoredDraft ?? createDraft(application, storedDocument));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [sourceSheet, setSourceSheet] = useState<{ deniedSource?: AttachmentSource } | null>(null);
 
   const { fields } = draft;
-  const getErrors = (): ReturnType<typeof validateDocument> => validateDocument(normalizeDocumentFields(fields), today);
+  const getErrors = (): FieldErrors<DocumentFields> => validateDocument(normalizeDocumentFields(fields), today);
   const errors = hasSubmitted ? getErrors() : {};
 
   const attachAction = useAsyncAction(async (source: AttachmentSource) => {
@@ -69,15 +72,20 @@ export function DocumentEditor({ storedDocument, restoredDraft }: DocumentEditor
   const getUnsavedDraft = useEffectEvent(() => (hasUnsavedChanges && !isClosing ? draft : null));
   useEffect(() => watchDraft(application, draft.id, getUnsavedDraft), [application, draft.id]);
 
+  function scrollToFirstError({ title, number, issueDate, expiryDate }: FieldErrors<DocumentFields>): void {
+    const scrollView = scrollViewRef.current;
+    if (title || number) scrollView?.scrollTo({ y: 0 });
+    else if (issueDate || expiryDate) scrollView?.scrollTo({ y: datesYRef.current - spacing.lg });
+    else scrollView?.scrollToEnd();
+  }
+
   const saveAction = useAsyncAction(async () => {
     Keyboard.dismiss();
     setHasSubmitted(true);
-    const invalidNames = Object.keys(getErrors());
-    if (invalidNames.length > 0) {
+    const currentErrors = getErrors();
+    if (Object.keys(currentErrors).length > 0) {
       playHaptic('error');
-      if (invalidNames.every((name) => name === 'notes')) scrollViewRef.current?.scrollToEnd();
-      else scrollViewRef.current?.scrollTo({ y: 0 });
-      return;
+      return scrollToFirstError(currentErrors);
     }
     await saveDocument(application, draft);
     showToast('Document saved');
@@ -113,7 +121,15 @@ export function DocumentEditor({ storedDocument, restoredDraft }: DocumentEditor
       scrollViewRef={scrollViewRef}
     >
       {restoredDraft && <Notice icon="history" message="Your unsaved changes were restored." />}
-      <DocumentDetailsFields fields={fields} errors={errors} today={today} onChange={updateFields} />
+      <DocumentDetailsFields
+        fields={fields}
+        errors={errors}
+        today={today}
+        onChange={updateFields}
+        onDatesLayout={(y) => {
+          datesYRef.current = y;
+        }}
+      />
       <ReminderOffsetsField
         expiryDate={fields.expiryDate}
         offsetsDays={fields.reminderOffsetsDays}

@@ -5,17 +5,17 @@ export interface Size {
   height: number;
 }
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** A scale about the centre of the viewport, followed by a translation by `x` and `y`. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 
-export interface ZoomLayout {
+interface ZoomLayout {
   viewport: Size;
   /** Width divided by height. */
   imageAspectRatio: number;
