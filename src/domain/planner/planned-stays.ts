@@ -23,6 +23,8 @@ export interface PlannedStay {
   /** Null when no enabled rule counts the stay. */
   status: 'fits' | 'goes_over' | null;
   ruleVerdicts: readonly RuleVerdict[];
+  /** A later stay that this one takes over a limit. Set only on the latest of the stays that do so. */
+  brokenStay: Stay | undefined;
 }
 
 export interface PlannedStayNote {
@@ -36,26 +38,38 @@ export function listPlannedStays(
   stays: readonly Stay[],
   today: CalendarDate,
 ): PlannedStay[] {
-  const plannedStays = stays.filter((stay) => isPlannedStay(stay, today));
+  const recentStays = selectRelevantStays(enabledRules, stays, today);
+  const plannedStays = recentStays.filter((stay) => isPlannedStay(stay, today));
   if (plannedStays.length === 0) return [];
   const results = enabledRules.map((rule) => {
-    const relevantStays = selectRelevantStays(rule, stays, today);
+    const relevantStays = selectRelevantStays([rule], recentStays, today);
     return { rule, relevantStays, verdicts: getPlannedStayVerdicts(rule, relevantStays, { today }) };
   });
-  return plannedStays.map((stay) => {
+  const judgedStays = plannedStays.map((stay) => {
     const ruleVerdicts = results.flatMap(({ rule, relevantStays, verdicts }) => {
       const verdict = verdicts.get(stay.id);
       return verdict ? { rule, relevantStays, verdict } : [];
     });
-    if (ruleVerdicts.length === 0) return { stay, status: null, ruleVerdicts };
-    const goesOver = ruleVerdicts.some(({ verdict }) => verdict.kind === 'goes_over');
-    return { stay, status: goesOver ? 'goes_over' : 'fits', ruleVerdicts };
+    return { stay, ruleVerdicts, status: getStatus(ruleVerdicts), brokenStay: findBrokenStay(ruleVerdicts) };
   });
+  const latestCauses = new Map(judgedStays.map(({ stay, brokenStay }) => [brokenStay, stay]));
+  return judgedStays.map((judged) =>
+    latestCauses.get(judged.brokenStay) === judged.stay ? judged : { ...judged, brokenStay: undefined },
+  );
+}
+
+function getStatus(ruleVerdicts: readonly RuleVerdict[]): PlannedStay['status'] {
+  if (ruleVerdicts.length === 0) return null;
+  return ruleVerdicts.some(({ verdict }) => verdict.kind === 'goes_over') ? 'goes_over' : 'fits';
+}
+
+function findBrokenStay(ruleVerdicts: readonly RuleVerdict[]): Stay | undefined {
+  return ruleVerdicts.map(({ verdict }) => verdict).find((verdict) => verdict.kind === 'breaks_later_stay')?.laterStay;
 }
 
 /** Explains the status: each limit that the stay exceeds or, when it fits, the conditions on which it does. */
 export function getPlannedStayNotes(
-  { stay, status, ruleVerdicts }: PlannedStay,
+  { stay, status, ruleVerdicts, brokenStay }: PlannedStay,
   today: CalendarDate,
 ): PlannedStayNote[] {
   if (status === 'goes_over') {
@@ -73,14 +87,12 @@ export function getPlannedStayNotes(
     .sort((first, second) => first.exitDate.localeCompare(second.exitDate));
   if (requiredExit) notes.push({ kind: 'fits', text: describeRequiredExit(requiredExit, today) });
 
-  const breakingVerdict = verdicts.find((verdict) => verdict.kind === 'breaks_later_stay');
   const [lastAllowedDate] = verdicts
     .flatMap((verdict) => (verdict.kind === 'fits' ? verdict.lastAllowedDate : []))
     .sort();
-  if (breakingVerdict) {
-    const text = `Leaves too few days for your ${describeTrip(breakingVerdict.laterStay, today)}.`;
-    notes.push({ kind: breakingVerdict.kind, text });
-  } else if (stay.exitDate === null && lastAllowedDate) {
+  if (brokenStay) {
+    notes.push({ kind: 'breaks_later_stay', text: `Leaves too few days for your ${describeTrip(brokenStay, today)}.` });
+  } else if (stay.exitDate === null && lastAllowedDate && verdicts.every(({ kind }) => kind === 'fits')) {
     notes.push({
       kind: 'fits',
       text: `No exit date yet. It can run until ${formatShortDate(lastAllowedDate, today)} at most.`,

@@ -39,12 +39,12 @@ function getResults(rule, stays) {
 test('gives the same forecast, verdicts and required exit as the whole journal', () => {
   fc.assert(
     fc.property(ruleArbitrary, fc.array(stayArbitrary, { maxLength: 14, size: 'max' }), (rule, stays) => {
-      expect(getResults(rule, selectRelevantStays(rule, stays, today))).toEqual(getResults(rule, stays));
+      expect(getResults(rule, selectRelevantStays([rule], stays, today))).toEqual(getResults(rule, stays));
     }),
     { seed: 1, numRuns: 2000 },
   );
 });
 
 test('drops a visit that ended long ago', () => {
-  expect(selectRelevantStays(buildCustomRule(), [buildStay('TH', '2027-01-01', '2027-01-20')], today)).toEqual([]);
+  expect(selectRelevantStays([buildCustomRule()], [buildStay('TH', '2027-01-01', '2027-01-20')], today)).toEqual([]);
 });

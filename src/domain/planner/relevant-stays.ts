@@ -7,16 +7,22 @@ import type { Stay } from '../stays/stay';
 const VISIT_MARGIN_DAY_COUNT = 2;
 
 /**
- * Drops the stays that ended too early to change a verdict or forecast of `rule` from `fromDate` on. A screen needs
+ * Drops the stays that ended too early to change a verdict or forecast of `rules` from `fromDate` on. A screen needs
  * several such results, and each one reads every stay that it is given.
  */
-export function selectRelevantStays(rule: RuleInstance, stays: readonly Stay[], fromDate: CalendarDate): Stay[] {
-  const limit = getRuleTemplate(rule).getLimit(rule);
+export function selectRelevantStays(
+  rules: readonly RuleInstance[],
+  stays: readonly Stay[],
+  fromDate: CalendarDate,
+): Stay[] {
   const fromDay = toDayNumber(fromDate);
+  const firstDate = fromDayNumber(Math.min(fromDay, ...rules.map((rule) => getFirstRelevantDay(rule, fromDay))));
+  return stays.filter(({ exitDate }) => exitDate === null || exitDate >= firstDate);
+}
+
+function getFirstRelevantDay(rule: RuleInstance, fromDay: number): number {
+  const limit = getRuleTemplate(rule).getLimit(rule);
   const isPerVisit = rule.templateKey === 'custom_day_limit' && rule.params.period.kind === 'per_visit';
   // A visit that is longer than the limit is over it, however much earlier it began.
-  const firstDate = fromDayNumber(
-    isPerVisit ? fromDay - limit.maxDayCount - VISIT_MARGIN_DAY_COUNT : limit.getWindowStartDay(fromDay),
-  );
-  return stays.filter(({ exitDate }) => exitDate === null || exitDate >= firstDate);
+  return isPerVisit ? fromDay - limit.maxDayCount - VISIT_MARGIN_DAY_COUNT : limit.getWindowStartDay(fromDay);
 }

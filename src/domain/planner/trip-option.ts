@@ -37,7 +37,7 @@ export function createPlannerContext(
   allStays: readonly Stay[],
   today: CalendarDate,
 ): PlannerContext {
-  const stays = selectRelevantStays(rule, allStays, today);
+  const stays = selectRelevantStays([rule], allStays, today);
   const assumption = describeAssumption(rule, stays, today);
   return { rule, stays, today, assumption, forecast: createTripForecast(rule, stays, today) };
 }

@@ -40,9 +40,10 @@ export function getVerdictMessages(
   today: CalendarDate,
 ): VerdictMessage[] {
   const fromDate = getEarlierDate(draft.entryDate, today);
-  return enabledRules.flatMap((rule) => {
-    if (!isStayCounted(rule, draft)) return [];
-    const otherStays = selectRelevantStays(rule, stays, fromDate).filter((stay) => stay.id !== draft.id);
+  const rules = enabledRules.filter((rule) => isStayCounted(rule, draft));
+  if (rules.length === 0) return [];
+  const otherStays = selectRelevantStays(rules, stays, fromDate).filter((stay) => stay.id !== draft.id);
+  return rules.flatMap((rule) => {
     const verdict = getStayVerdict(rule, otherStays, draft, { today });
     if (!verdict) return [];
     const context = { rule, otherStays, draft, today };

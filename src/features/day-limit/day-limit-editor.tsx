@@ -113,7 +113,7 @@ export function DayLimitEditor({ storedRule }: DayLimitEditorProps): ReactElemen
       <View style={styles.group} onLayout={(event) => recordOffset('scope', event)}>
         <TextField
           label="Name"
-          placeholder="For example, Thailand visa"
+          placeholder="Such as Thai visa"
           value={values.name}
           error={visibleErrors.name}
           onChangeText={(name) => updateValues({ name })}

@@ -67,7 +67,13 @@ export const ForecastCell = memo(function ForecastCell(props: ForecastCellProps)
         <Text color={isSelected ? 'onPrimary' : 'text'} maxFontScale={CELL_MAX_FONT_SCALE}>
           {dayOfMonth}
         </Text>
-        <Text variant="smallStrong" color={isSelected ? 'onPrimary' : foreground} maxFontScale={CELL_MAX_FONT_SCALE}>
+        <Text
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant="smallStrong"
+          color={isSelected ? 'onPrimary' : foreground}
+          maxFontScale={CELL_MAX_FONT_SCALE}
+        >
           {maxStayDayCount}d
         </Text>
         {stayBar}
@@ -95,8 +101,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   face: {
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE + spacing.xs,
-    paddingTop: 1,
-    paddingBottom: spacing.sm,
+    paddingTop: 3,
+    paddingBottom: 7,
     alignItems: 'center',
     borderRadius: radius.badge,
     borderWidth: 1.5,

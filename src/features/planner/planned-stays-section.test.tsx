@@ -27,6 +27,16 @@ test('marks a trip that goes over, and the earlier trip that causes it', async (
   expect(screen.getByText('Leaves too few days for your Spain trip in April.')).toBeOnTheScreen();
 });
 
+test('names a trip that goes over only under the latest of the trips before it', async () => {
+  await openHome([
+    buildStay('FR', '2027-02-01', '2027-03-10'),
+    buildStay('DE', '2027-03-15', '2027-04-25'),
+    buildStay('ES', '2027-05-01', '2027-05-20'),
+  ]);
+
+  expect(screen.getAllByText('Leaves too few days for your Spain trip in May.')).toHaveLength(1);
+});
+
 test('gives the date by which an ongoing stay must end', async () => {
   await openHome([buildStay('PT', '2026-12-18', null), italyTrip]);
 

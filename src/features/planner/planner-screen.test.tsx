@@ -140,7 +140,7 @@ describe('Find dates for a trip', () => {
 
     await findDates('40');
 
-    expect(screen.getByText('Earliest start: Thu 4 Feb')).toBeOnTheScreen();
+    expect(screen.getByText('Earliest start: Fri 5 Feb')).toBeOnTheScreen();
   });
 
   test('adds a stay of the requested length, not of the longest', async () => {

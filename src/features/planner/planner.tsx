@@ -71,12 +71,12 @@ export function Planner({ rule }: { rule: RuleInstance }): ReactElement {
       />
       <Text variant="caption" color="textTertiary">
         Each date shows the longest stay that can start on it{assumption && `, if ${assumption}`}.
-        {monthStays.length > 0 && ' A bar marks a stay in your journal.'}
+        {monthStays.length > 0 && ' Bars mark your stays.'}
       </Text>
       {tripDayCount !== null && (
         <Notice
           icon="search"
-          message={`Dates for ${formatCount(tripDayCount, 'day')} or more are green.`}
+          message={`Green dates allow ${formatCount(tripDayCount, 'day')}.`}
           actions={[{ label: 'Clear', onPress: () => setTripDayCount(null) }]}
         />
       )}
