@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
@@ -7,6 +8,8 @@ import { deviceFileStorage } from './device-file-storage';
 
 // jest-expo runs the JavaScript of expo-file-system on the in-memory native module that the package ships.
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
+
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 
 const BYTES = Uint8Array.of(1, 2, 3, 4, 5);
 const DRAFT_FILE = { directory: 'drafts', name: 'scan.jpg' };
@@ -97,6 +100,16 @@ if (Platform.OS === 'android') {
     await deviceFileStorage.releasePickedFile(uri);
 
     expect(original).toMatchObject({ uri, exists: true });
+    expect(await readFileBytes(deviceFileStorage, DRAFT_FILE, 100)).toEqual(BYTES);
+  });
+
+  test('copies by stream from a provider that reports a size of 0', async () => {
+    const uri = 'content://cloud.example/document/7';
+    new File(uri).create({ intermediates: true });
+    copyAsync.mockImplementationOnce(async ({ to }) => new File(to).write(BYTES));
+
+    await deviceFileStorage.copyPickedFile(uri, DRAFT_FILE);
+
     expect(await readFileBytes(deviceFileStorage, DRAFT_FILE, 100)).toEqual(BYTES);
   });
 }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
@@ -53,7 +54,13 @@ export const deviceFileStorage: FileStorage = {
   },
   moveFile: (source, target) => getFile(source).move(getFile(target), { overwrite: true }),
   deleteFile: async (file) => deleteIfExists(getFile(file)),
-  copyPickedFile: (uri, target) => new File(uri).copy(getFile(target), { overwrite: true }),
+  async copyPickedFile(uri, target) {
+    await new File(uri).copy(getFile(target), { overwrite: true });
+    // An Android provider that streams through a pipe, as some cloud drives do, reports a size of 0, and File.copy
+    // then copies nothing. The legacy API reads to the end of the stream.
+    const { size, uri: targetUri } = getFile(target);
+    if (size === 0 && uri.startsWith('content://')) await copyAsync({ from: uri, to: targetUri });
+  },
   async releasePickedFile(uri) {
     // iOS pickers always return a copy. On Android, any URI outside the cache is the user's original.
     if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
