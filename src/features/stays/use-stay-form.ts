@@ -52,7 +52,7 @@ export function useStayForm(initialStay: Stay, isNew: boolean): StayForm {
 /** A semicolon separates cities, as it does in the travel history report. A city that is already listed is skipped. */
 function appendCities(cities: string[], text: string): string[] {
   const result = [...cities];
-  for (const city of text.split(';').map((part) => part.trim())) {
+  for (const city of text.split(';').map((part) => part.trim().replace(/\s+/g, ' '))) {
     if (city !== '' && !result.some((other) => normalizeText(other) === normalizeText(city))) result.push(city);
   }
   return result;

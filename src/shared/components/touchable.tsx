@@ -16,7 +16,11 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
       {...props}
       {...(isCovered && { focusable: false, onPress: undefined })}
       role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
     />
   );
 }
