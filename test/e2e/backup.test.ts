@@ -74,7 +74,7 @@ test('exports, erases, refuses a wrong passphrase, and restores the records and 
 
 test('imports the version 1 fixture from the empty Home', async () => {
   const { page } = await openPage({ journal: {} });
-  await press(page, /^Import/);
+  await press(page, /^Bring your history/);
   await press(page, /^Import backup/);
   await chooseBackup(page, Buffer.from(readFixture()));
   await submitImportPassphrase(page, FIXTURE_PASSPHRASE);
