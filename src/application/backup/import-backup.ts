@@ -9,6 +9,7 @@ import { readBackup } from '../../infrastructure/backup/read-backup';
 import { readEnvelopeHeader } from '../../infrastructure/backup/read-envelope';
 import type { StoredFile } from '../../infrastructure/services/file-storage';
 import { type Application, defineSingleton } from '../application';
+import { deleteAttachmentFiles } from '../documents/attachments';
 import { commitChanges, getJournal } from '../journal-store';
 import { runWithRemindersPaused } from '../reminders/reminder-reconciler';
 import { runWithSystemUi } from '../system-ui';
@@ -137,9 +138,4 @@ async function deleteStagedFiles({ services }: Application): Promise<void> {
   for (const file of await services.fileStorage.listFiles('staging')) {
     if (file.name.startsWith(STAGED_NAME_PREFIX)) await services.fileStorage.deleteFile(file);
   }
-}
-
-async function deleteAttachmentFiles({ services }: Application, attachments: readonly Attachment[]): Promise<void> {
-  for (const { localUri } of attachments)
-    await services.fileStorage.deleteFile({ directory: 'attachments', name: localUri });
 }
