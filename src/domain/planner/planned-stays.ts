@@ -1,14 +1,15 @@
-import type { CalendarDate } from '../dates/calendar-date';
+import { type CalendarDate, getEarlierDate } from '../dates/calendar-date';
 import { formatShortDate } from '../dates/format-date';
 import type { RuleInstance } from '../rules/rule-instance';
 import {
+  type RequiredExit,
   type StayVerdict,
   findRequiredExit,
   getOverLimitPhrase,
   getPlannedStayVerdicts,
   getRuleTitle,
 } from '../rules/rule-templates';
-import { type Stay, isPlannedStay } from '../stays/stay';
+import { type Stay, findCurrentStay, isPlannedStay } from '../stays/stay';
 import { selectRelevantStays } from './relevant-stays';
 import { describeRequiredExit, describeTrip } from './stay-wording';
 
@@ -67,36 +68,47 @@ function findBrokenStay(ruleVerdicts: readonly RuleVerdict[]): Stay | undefined 
   return ruleVerdicts.map(({ verdict }) => verdict).find((verdict) => verdict.kind === 'breaks_later_stay')?.laterStay;
 }
 
-/** Explains the status: each limit that the stay exceeds or, when it fits, the conditions on which it does. */
-export function getPlannedStayNotes(
-  { stay, status, ruleVerdicts, brokenStay }: PlannedStay,
-  today: CalendarDate,
-): PlannedStayNote[] {
-  if (status === 'goes_over') {
-    return ruleVerdicts.flatMap(({ rule, verdict }) => {
-      if (verdict.kind !== 'goes_over') return [];
-      const overstayDate = formatShortDate(verdict.overstayDate, today);
-      return { kind: verdict.kind, text: `${getRuleTitle(rule)}: ${getOverLimitPhrase(rule)} from ${overstayDate}.` };
-    });
-  }
+/** Explains the status: each limit that the stay exceeds, and the conditions on which it fits. */
+export function getPlannedStayNotes(plannedStay: PlannedStay, today: CalendarDate): PlannedStayNote[] {
+  const { stay, status, ruleVerdicts, brokenStay } = plannedStay;
+  const notes = ruleVerdicts.flatMap<PlannedStayNote>(({ rule, verdict }) => {
+    if (verdict.kind !== 'goes_over') return [];
+    const overstayDate = formatShortDate(verdict.overstayDate, today);
+    return { kind: verdict.kind, text: `${getRuleTitle(rule)}: ${getOverLimitPhrase(rule)} from ${overstayDate}.` };
+  });
 
-  const notes: PlannedStayNote[] = [];
-  const verdicts = ruleVerdicts.map(({ verdict }) => verdict);
-  const [requiredExit] = ruleVerdicts
-    .flatMap(({ rule, relevantStays }) => findRequiredExit(rule, relevantStays, stay, { today }) ?? [])
-    .sort((first, second) => first.exitDate.localeCompare(second.exitDate));
+  const requiredExit = findEarliestRequiredExit(plannedStay, today);
   if (requiredExit) notes.push({ kind: 'fits', text: describeRequiredExit(requiredExit, today) });
 
-  const [lastAllowedDate] = verdicts
-    .flatMap((verdict) => (verdict.kind === 'fits' ? verdict.lastAllowedDate : []))
-    .sort();
-  if (brokenStay) {
+  if (status === 'fits' && brokenStay) {
     notes.push({ kind: 'breaks_later_stay', text: `Leaves too few days for your ${describeTrip(brokenStay, today)}.` });
-  } else if (stay.exitDate === null && lastAllowedDate && verdicts.every(({ kind }) => kind === 'fits')) {
-    notes.push({
-      kind: 'fits',
-      text: `No exit date yet. It can run until ${formatShortDate(lastAllowedDate, today)} at most.`,
-    });
+  }
+
+  const lastAllowedDates = ruleVerdicts.flatMap(({ verdict }) =>
+    verdict.kind === 'fits' ? verdict.lastAllowedDate : [],
+  );
+  if (stay.exitDate === null && status === 'fits' && lastAllowedDates.length === ruleVerdicts.length) {
+    const lastDay = formatShortDate(lastAllowedDates.reduce(getEarlierDate), today);
+    notes.push({ kind: 'fits', text: `No exit date yet. It can run until ${lastDay} at most.` });
   }
   return notes;
+}
+
+/** Returns the exit from the current stay that lets `stay` fit every rule, or null when none is needed or none helps. */
+function findEarliestRequiredExit({ stay, ruleVerdicts }: PlannedStay, today: CalendarDate): RequiredExit | null {
+  let earliestExit: RequiredExit | null = null;
+  for (const { rule, relevantStays, verdict } of ruleVerdicts) {
+    const goesOver = verdict.kind === 'goes_over';
+    // A trip that goes over may fit if the current stay ends before its recorded exit date.
+    const stays = goesOver ? clearCurrentExitDate(relevantStays, today) : relevantStays;
+    const requiredExit = findRequiredExit(rule, stays, stay, { today });
+    if (goesOver && !requiredExit) return null;
+    if (requiredExit && (!earliestExit || requiredExit.exitDate < earliestExit.exitDate)) earliestExit = requiredExit;
+  }
+  return earliestExit;
+}
+
+function clearCurrentExitDate(stays: readonly Stay[], today: CalendarDate): Stay[] {
+  const currentStay = findCurrentStay(stays, today);
+  return stays.map((stay) => (stay === currentStay ? { ...stay, exitDate: null } : stay));
 }

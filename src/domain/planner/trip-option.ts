@@ -1,7 +1,7 @@
 import { type CalendarDate, addDays } from '../dates/calendar-date';
 import { formatShortDate, formatWeekday } from '../dates/format-date';
 import type { RuleInstance } from '../rules/rule-instance';
-import { getRuleCountryCodes, getStayVerdict } from '../rules/rule-templates';
+import { getOverLimitPhrase, getRuleCountryCodes, getStayVerdict } from '../rules/rule-templates';
 import type { Stay } from '../stays/stay';
 import { formatCount } from '../text/format-quantity';
 import { selectRelevantStays } from './relevant-stays';
@@ -57,7 +57,6 @@ export function getTripOption(
   const maxStayDayCount = getMaxStayDayCount(forecast, entryDate) ?? 0;
   const lastAllowedDate = getExitDate(entryDate, maxStayDayCount);
   const protectedStay = findProtectedStay(context, entryDate, lastAllowedDate);
-  const protectedTrip = protectedStay && describeTrip(protectedStay, today);
 
   const requiredDayCount = tripDayCount ?? 1;
   if (maxStayDayCount < requiredDayCount) {
@@ -66,8 +65,8 @@ export function getTripOption(
       entryDate,
       nextEntryDate: findEarliestEntryDate(forecast, requiredDayCount, entryDate),
       headline: maxStayDayCount === 0 ? 'No days available' : `Only ${formatCount(maxStayDayCount, 'day')}`,
-      detail: protectedTrip
-        ? `Your ${protectedTrip} needs the days that are left.`
+      detail: protectedStay
+        ? `Your ${describeTrip(protectedStay, today)} needs the days that are left.`
         : `You’d be over the limit on ${formatTravelDate(addDays(lastAllowedDate, 1), today)}.`,
     };
   }
@@ -77,7 +76,7 @@ export function getTripOption(
   const sentences = [`Until ${formatTravelDate(exitDate, today)}.`];
   if (exitDate < lastAllowedDate) sentences.push(`You could stay until ${formatShortDate(lastAllowedDate, today)}.`);
   if (overlappingStay) sentences.push(`It overlaps your ${describeTrip(overlappingStay, today)}.`);
-  if (protectedTrip && protectedStay !== overlappingStay) sentences.push(`Your ${protectedTrip} still fits.`);
+  if (protectedStay && protectedStay !== overlappingStay) sentences.push(describeProtectedStay(context, protectedStay));
   return {
     isAllowed: true,
     entryDate,
@@ -88,6 +87,12 @@ export function getTripOption(
         : `Your ${tripDayCount}-day trip fits`,
     detail: sentences.join(' '),
   };
+}
+
+/** The forecast also protects the remaining lawful days of a stay that is already over the limit. */
+function describeProtectedStay({ rule, stays, today }: PlannerContext, stay: Stay): string {
+  const isOverLimit = getStayVerdict(rule, stays, stay, { today })?.kind === 'goes_over';
+  return `Your ${describeTrip(stay, today)} ${isOverLimit ? `already ${getOverLimitPhrase(rule)}` : 'still fits'}.`;
 }
 
 /** Returns the later stay that one more day after `lastAllowedDate` would take over the limit. */

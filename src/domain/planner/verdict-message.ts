@@ -99,8 +99,9 @@ function describeAlternativeDates(context: VerdictContext): string | null {
   const laterEntryDate = entryDate < today ? null : findLaterEntryDate(context);
 
   const laterStart = laterEntryDate && `on ${formatShortDate(laterEntryDate, today)}`;
-  if (lastAllowedDate < entryDate || lastAllowedDate < today)
+  if (lastAllowedDate < entryDate || lastAllowedDate < today) {
     return laterStart && `It would fit starting ${laterStart}.`;
+  }
   return `To fit, leave by ${formatShortDate(lastAllowedDate, today)}${laterStart ? ` or start ${laterStart}` : ''}.`;
 }
 

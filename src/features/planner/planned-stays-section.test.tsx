@@ -43,6 +43,21 @@ test('gives the date by which an ongoing stay must end', async () => {
   expect(screen.getByText('Leave Portugal by 24 Feb for this trip to fit.')).toBeOnTheScreen();
 });
 
+test('gives the earlier exit from the current stay that makes a trip fit', async () => {
+  const stays = [buildStay('ES', '2027-01-10', '2027-02-26'), buildStay('ES', '2027-04-10', '2027-05-24')];
+
+  await openHome(stays, { today: '2027-01-11' });
+
+  expect(screen.getByText('Leave Spain by 23 Feb for this trip to fit.')).toBeOnTheScreen();
+});
+
+test('gives no exit date when the trip goes over even after an exit today', async () => {
+  await openHome([buildStay('PT', '2026-12-18', null), buildStay('IT', '2027-02-01', '2027-04-30')]);
+
+  expect(screen.getByText('Goes over')).toBeOnTheScreen();
+  expect(screen.queryByText(/for this trip to fit/)).toBeNull();
+});
+
 test('gives the last allowed date of a planned stay without an exit date', async () => {
   await openHome([buildStay('IT', '2027-04-10', null)]);
 

@@ -54,6 +54,14 @@ test('gives the last day of the selected date and the planned stay that it prote
   expect(screen.getByText('Until Tue 23 Mar. Your Italy trip in April still fits.')).toBeOnTheScreen();
 });
 
+test('does not claim that a protected trip fits when it already goes over', async () => {
+  await openPlanner({
+    stays: [buildStay('ES', '2027-01-10', '2027-02-26'), buildStay('GR', '2027-04-10', '2027-05-24')],
+  });
+
+  expect(screen.getByText(/Your Greece trip in April already goes over the limit\.$/)).toBeOnTheScreen();
+});
+
 test('names the assumption about an ongoing stay', async () => {
   await openPlanner({ stays });
 
