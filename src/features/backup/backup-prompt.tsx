@@ -18,7 +18,7 @@ export function BackupPrompt(): ReactElement | null {
       message="Your latest changes are only on this phone."
       actions={[
         { label: 'Export backup', onPress: () => router.navigate('/backup/export') },
-        { label: 'Not now', onPress: dismissPrompt.run },
+        { label: 'Not now', onPress: () => void dismissPrompt.run() },
       ]}
     />
   );
