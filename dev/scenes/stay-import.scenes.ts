@@ -33,6 +33,17 @@ const I94_TEXT = `Row\tDATE\tTYPE\tLOCATION
 3\t2026-08-02\tArrival\tVCV
 4\t2025-12-27\tArrival\tPHY`;
 
+/** Drops the timer that would resume the import once its progress bar is past 30%. */
+const PAUSE_READING_SCRIPT = `{
+  const setBrowserTimeout = window.setTimeout;
+  window.setTimeout = (task, delay) => {
+    const percentage = document.querySelector('[role=progressbar][aria-valuenow]')?.ariaValueNow;
+    if (delay !== 0 || !(percentage > 30)) return setBrowserTimeout(task, delay);
+    window.setTimeout = setBrowserTimeout;
+    window.isReadingPaused = true;
+  };
+}`;
+
 async function chooseFile(page: Page, text: string, name = 'trips.csv'): Promise<void> {
   await chooseFiles(page, 'Choose a CSV file', [{ name, mimeType: 'text/csv', buffer: Buffer.from(text) }]);
 }
@@ -57,12 +68,9 @@ const PREPARATIONS: Record<string, Scene['prepare']> = {
   'paste-refused': (page) => pasteText(page, 'Country,Entry\nItaly,2025-04-10\nJapan,2025-08-15'),
   'file-refused': (page) => chooseFile(page, 'PK\x03\x04\0\0\0\0', 'Travel history for the residence application.xlsx'),
   async reading(page) {
-    // Holds the import between two slices.
-    await page.evaluate(
-      'window.setTimeout = ((original) => (task, delay) => delay === 0 && document.querySelector("[role=progressbar][aria-valuenow]")?.ariaValueNow > 30 ? 0 : original(task, delay))(setTimeout)',
-    );
+    await page.evaluate(PAUSE_READING_SCRIPT);
     await chooseFile(page, 'Italy,10 Apr 2025,30 Apr 2025\n'.repeat(20_000));
-    await page.getByRole('progressbar', { name: 'Reading your stays' }).waitFor();
+    await page.waitForFunction('window.isReadingPaused');
   },
   'date-order': (page) => chooseFile(page, AMBIGUOUS_TEXT),
   async 'date-order-chosen'(page) {

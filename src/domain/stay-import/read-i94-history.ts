@@ -58,12 +58,10 @@ function isI94History(rows: readonly TableRow[]): boolean {
 
 /** A few port codes are also alpha-3 country codes, and a few ports are in a territory such as Guam. */
 function hasCountries(crossings: readonly Crossing[]): boolean {
-  const countryCells = crossings
-    .filter(({ details }) => details.length > 0)
-    .map(({ details }) => details.find(isCountryCell));
-  const countries = countryCells.filter((text) => text !== undefined);
+  const countries = crossings.flatMap(({ details }) => details.find(isCountryCell) ?? []);
   const nameCount = countries.filter((text) => text.length !== 3).length;
-  return countries.length * 2 > countryCells.length || nameCount * 4 > countryCells.length;
+  const hasOnlyCountries = crossings.every(({ details }) => details.length === 0 || details.some(isCountryCell));
+  return nameCount * 4 > crossings.length || (hasOnlyCountries && countries.length * 2 >= crossings.length);
 }
 
 function getValues({ cells }: TableRow): string[] {
