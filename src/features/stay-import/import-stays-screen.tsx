@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { useAsyncAction } from '../../shared/hooks/use-async-action';
 import { useDiscardGuard } from '../../shared/hooks/use-discard-guard';
-import { StackScreen } from '../../shared/layout/stack-screen';
+import { type ScreenScrollView, StackScreen } from '../../shared/layout/stack-screen';
 import { DateOrderStep } from './date-order-step';
 import { PreviewStep } from './preview-step';
 import { ReadingStep } from './reading-step';
@@ -19,7 +19,12 @@ export function ImportStaysScreen(): ReactElement {
   const stayImport = useStayImport();
   const { state, restart } = stayImport;
   const [pastedText, setPastedText] = useState('');
-  const readFile = useAsyncAction(stayImport.readFile, READ_ERROR);
+  const scrollViewRef = useRef<ScreenScrollView>(null);
+  const readFile = useAsyncAction(async () => {
+    await stayImport.readFile();
+    // The reason for refusing a file is at the top of the screen.
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, READ_ERROR);
   const readSource = useAsyncAction(stayImport.readSource, READ_ERROR);
 
   const isPreviewOpen = state.step === 'preview' && state.preview.plan.additions.length > 0;
@@ -33,6 +38,7 @@ export function ImportStaysScreen(): ReactElement {
     <StackScreen
       key={state.step}
       title="Import stays"
+      scrollViewRef={scrollViewRef}
       action={state.step === 'date-order' ? { label: 'Cancel', onPress: restart } : undefined}
     >
       {state.step === 'source' && (

@@ -12,8 +12,8 @@ import { PASTED_SOURCE_NAME, type Refusal } from './use-stay-import';
 
 const EXAMPLE_COLUMNS = [
   ['Country', 'Italy', 'Japan'],
-  ['Entry', '2025-04-10', '2025-08-15'],
-  ['Exit', '2025-04-30', '2025-09-14'],
+  ['Entry', '3 Apr 25', '1 Aug 25'],
+  ['Exit', '9 Apr 25', '8 Sep 25'],
 ];
 
 interface SourceStepProps {
