@@ -17,6 +17,7 @@ import {
   usPresenceModel,
 } from '../../../test/brute-force-limits';
 import { buildCustomRule, buildSchengenRule, buildUsPresenceRule } from '../../../test/fakes/builders';
+import { getLaterDate } from '../dates/calendar-date';
 import { findOverstays } from './counting/overstays';
 import {
   evaluateRule,
@@ -220,9 +221,13 @@ test('evaluateSchengen finds the longest stay and the earliest entries in stays 
   });
 });
 
-test('the Schengen card leads with a planned stay exactly when the forecast is shorter than the longest stay', () => {
+test('the Schengen card leads with a planned stay exactly when the forecast from an exit today is shorter', () => {
   assertProperty(schengenScenario, ({ rule, stays, today }) => {
-    const [forecastDayCount] = forecastSchengen(stays, { today, startDate: today, dayCount: 1 });
+    const isCountedToday = (stay) =>
+      evaluateSchengen([{ ...stay, entryDate: getLaterDate(stay.entryDate, today) }], { referenceDate: today })
+        .usedDayCount > 0;
+    const staysEndedToday = stays.map((stay) => (isCountedToday(stay) ? { ...stay, exitDate: today } : stay));
+    const [forecastDayCount] = forecastSchengen(staysEndedToday, { today, startDate: today, dayCount: 1 });
 
     const { summary } = evaluateRule(rule, stays, { today });
 

@@ -1,5 +1,6 @@
 import { buildCustomRule, buildSchengenRule, buildStay, buildUsPresenceRule } from '../../../test/fakes/builders';
 import {
+  evaluateRule,
   findRequiredExit,
   findStatusChanges,
   getPlannedStayVerdicts,
@@ -24,6 +25,15 @@ test('listEnabledRules puts built-in rules first and omits disabled ones', () =>
     rule,
     customRule,
   ]);
+});
+
+test('the card does not promise the days of a recorded exit that a later trip needs', () => {
+  const stays = [{ ...FOUR_TRIPS[0], exitDate: '2027-02-26' }, FOUR_TRIPS[1]];
+
+  expect(evaluateRule(rule, stays, { today: '2027-01-11' })).toMatchObject({
+    summary: 'Leave by 23 Feb',
+    warning: expect.stringContaining('from 22 May'),
+  });
 });
 
 describe('stay verdicts', () => {

@@ -118,7 +118,7 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
   }
   const year = getYear(lastAllowedDate);
   const prefix = describeDeadline(presence, context);
-  const facts = [{ label: 'Without that trip', value: formatDaysLeft(count.remainingDayCount) }];
+  const facts = [{ label: 'Without later trips', value: formatDaysLeft(count.remainingDayCount) }];
   if (count.limitDate) facts.push({ label: 'Then over the limit', value: formatDate(count.limitDate) });
   return {
     summary: `${prefix} ${formatShortDate(lastAllowedDate, today)}`,
