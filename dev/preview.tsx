@@ -10,6 +10,11 @@ import { consumePreviewOptions } from './preview-options';
 
 const MIN_DESKTOP_WIDTH = 760;
 
+// The browser's stack navigator hides covered screens with display: none. On a phone they keep their layout, and
+// FlashList depends on that: it mounts every row when each one measures 0.
+const COVERED_SCREEN_CSS =
+  '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 const options = consumePreviewOptions();
 const servicesPromise = createPreviewServices(options);
 const nativeViews: AppDependencies['nativeViews'] = createBrowserNativeViews(options.fontScale ?? 1);
@@ -26,6 +31,7 @@ export function Preview(): ReactElement | null {
   if (!services) return null;
   return (
     <View style={[styles.page, isDesktop && styles.desktopPage]}>
+      <style>{COVERED_SCREEN_CSS}</style>
       <View style={isDesktop ? styles.phoneFrame : styles.fullWindow}>
         <AppRoot services={services} nativeViews={nativeViews} />
       </View>

@@ -28,3 +28,12 @@ test.each(['Timeline', 'Journey', 'Documents', 'Rules'])('reaches %s from Home i
   expect(await page.getByRole('heading').first().textContent()).toBe(name);
   expect(errors).toEqual([]);
 });
+
+test('mounts only the visible Timeline rows while another screen covers it', async () => {
+  const { page } = await openPage({ journal: 'large', path: '/timeline' });
+
+  await press(page, 'Add stay');
+  await press(page, /^Country,/);
+
+  expect(await page.getByText(/^\d+ days$/).count()).toBeLessThan(50);
+});
