@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../../src/infrastructure/files/byte-arrays';
 import type { Clock } from '../../src/infrastructure/services/clock';
 import type {
   ByteReader,
@@ -18,16 +19,6 @@ const PICKER_CACHE_DIRECTORY = 'picker-cache';
 
 export function getPath({ directory, name }: StoredFile): string {
   return `${directory}/${name}`;
-}
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** An in-memory file system. A URI is the key of its file in `files`: "<directory>/<name>". */

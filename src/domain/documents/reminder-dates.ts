@@ -1,5 +1,6 @@
 import { type CalendarDate, fromDayNumber, toDayNumber } from '../dates/calendar-date';
 import type { WallClockTime } from '../dates/time-zone';
+import { parseWholeNumber } from '../text/parse-whole-number';
 import { type DocumentFields, MAX_REMINDER_OFFSET_DAYS } from './document';
 
 /** The local hour at which a reminder fires. */
@@ -35,5 +36,6 @@ export function isReminderUpcoming(date: CalendarDate, now: Pick<WallClockTime, 
 
 /** Returns null unless `text` is an integer from 0 to `MAX_REMINDER_OFFSET_DAYS`. */
 export function parseOffsetDays(text: string): number | null {
-  return /^\d+$/.test(text.trim()) && Number(text) <= MAX_REMINDER_OFFSET_DAYS ? Number(text) : null;
+  const offsetDays = parseWholeNumber(text);
+  return offsetDays <= MAX_REMINDER_OFFSET_DAYS ? offsetDays : null;
 }
