@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_ATTACHMENT_COUNT } from '../documents/attachment';
 import { attachmentSchema, documentSchema } from '../documents/document-schema';
@@ -50,7 +50,7 @@ export async function validateBackupRecords(json: unknown, checkpoint: () => Pro
   return records;
 }
 
-function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: string): Value {
+function parseValue<Value>(schema: z.ZodType<Value, z.ZodTypeDef, unknown>, value: unknown, path: string): Value {
   const result = schema.safeParse(value);
   if (!result.success) throw new BackupError('invalid-records', `${path} is invalid`, { cause: result.error });
   return result.data;

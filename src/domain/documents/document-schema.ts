@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type CalendarDate, MAX_FUTURE_YEAR_COUNT, getMaxDate } from '../dates/calendar-date';
 import { MAX_TITLE_LENGTH } from '../text/text-limits';
@@ -9,6 +9,7 @@ import {
   getFieldErrors,
   idSchema,
   notesSchema,
+  recordFieldsSchema,
   timestampSchema,
 } from '../validation/field-schemas';
 import { ATTACHMENT_MIME_TYPES, type Attachment, MAX_ATTACHMENT_SIZE_BYTES } from './attachment';
@@ -32,7 +33,7 @@ const documentFieldsSchema = z
     issueDate: calendarDateSchema.nullable(),
     expiryDate: calendarDateSchema.nullable(),
     reminderOffsetsDays: z
-      .array(z.int().min(0).max(MAX_REMINDER_OFFSET_DAYS))
+      .array(z.number().int().min(0).max(MAX_REMINDER_OFFSET_DAYS))
       .max(MAX_REMINDER_OFFSET_COUNT, `A document can have up to ${MAX_REMINDER_OFFSET_COUNT} reminders.`),
     notes: notesSchema,
   })
@@ -41,18 +42,14 @@ const documentFieldsSchema = z
     message: 'The expiry date is before the issue date.',
   });
 
-export const documentSchema: z.ZodType<TravelDocument> = documentFieldsSchema.safeExtend({
-  id: idSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const documentSchema: z.ZodType<TravelDocument> = documentFieldsSchema.and(recordFieldsSchema);
 
 export const attachmentSchema: z.ZodType<Attachment> = z.object({
   id: idSchema,
   documentId: idSchema,
   localUri: z.string().max(200),
   mimeType: z.enum(ATTACHMENT_MIME_TYPES),
-  sizeBytes: z.int().min(1).max(MAX_ATTACHMENT_SIZE_BYTES),
+  sizeBytes: z.number().int().min(1).max(MAX_ATTACHMENT_SIZE_BYTES),
   createdAt: timestampSchema,
 });
 

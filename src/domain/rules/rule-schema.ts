@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MIN_DATE, buildDate, getYear, isCalendarDate } from '../dates/calendar-date';
 import { formatNumber } from '../text/format-quantity';
@@ -12,17 +12,26 @@ const MAX_TAX_YEAR = 9999;
 const DAY_COUNT_MESSAGE = `Enter a whole number of days from 1 to ${formatNumber(MAX_LIMIT_DAY_COUNT)}.`;
 const YEAR_START_MESSAGE = 'Choose a start date that every year has.';
 
-const dayCountSchema = z.int(DAY_COUNT_MESSAGE).min(1, DAY_COUNT_MESSAGE).max(MAX_LIMIT_DAY_COUNT, DAY_COUNT_MESSAGE);
+const dayCountSchema = z
+  .number({ message: DAY_COUNT_MESSAGE })
+  .int(DAY_COUNT_MESSAGE)
+  .min(1, DAY_COUNT_MESSAGE)
+  .max(MAX_LIMIT_DAY_COUNT, DAY_COUNT_MESSAGE);
 
-const periodSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('per_visit') }),
-  z.object({ kind: z.literal('rolling'), windowDayCount: dayCountSchema }),
-  z
-    .object({ kind: z.literal('annual'), startMonth: z.int(YEAR_START_MESSAGE), startDay: z.int(YEAR_START_MESSAGE) })
-    .refine(({ startMonth, startDay }) => isCalendarDate(buildDate(COMMON_YEAR, startMonth, startDay)), {
-      message: YEAR_START_MESSAGE,
+const periodSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('per_visit') }),
+    z.object({ kind: z.literal('rolling'), windowDayCount: dayCountSchema }),
+    z.object({
+      kind: z.literal('annual'),
+      startMonth: z.number({ message: YEAR_START_MESSAGE }).int(YEAR_START_MESSAGE),
+      startDay: z.number({ message: YEAR_START_MESSAGE }).int(YEAR_START_MESSAGE),
     }),
-]);
+  ])
+  .refine(
+    (period) => period.kind !== 'annual' || isCalendarDate(buildDate(COMMON_YEAR, period.startMonth, period.startDay)),
+    YEAR_START_MESSAGE,
+  );
 
 /** `maxDayCount` is less than the length of the period, so that continuous presence always reaches the limit. */
 export const customDayLimitParamsSchema: z.ZodType<CustomDayLimitParams> = z
@@ -48,7 +57,7 @@ export const customDayLimitParamsSchema: z.ZodType<CustomDayLimitParams> = z
 
 const sharedFieldSchemas = {
   enabled: z.boolean(),
-  warnAtDays: z.int().min(0).max(MAX_LIMIT_DAY_COUNT),
+  warnAtDays: z.number().int().min(0).max(MAX_LIMIT_DAY_COUNT),
   lastNotifiedState: z.string().nullable(),
   enabledAt: timestampSchema,
 };
@@ -64,7 +73,7 @@ const builtInSchemas = [
     ...sharedFieldSchemas,
     id: z.literal('us_substantial_presence'),
     templateKey: z.literal('us_substantial_presence'),
-    params: z.object({ taxYear: z.int().min(getYear(MIN_DATE)).max(MAX_TAX_YEAR).nullable() }),
+    params: z.object({ taxYear: z.number().int().min(getYear(MIN_DATE)).max(MAX_TAX_YEAR).nullable() }),
   }),
 ] as const;
 

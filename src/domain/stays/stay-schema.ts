@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type CalendarDate, MAX_FUTURE_YEAR_COUNT, addYears, getMaxDate } from '../dates/calendar-date';
 import { MAX_TITLE_LENGTH } from '../text/text-limits';
@@ -7,9 +7,8 @@ import {
   calendarDateSchema,
   countryCodeSchema,
   getFieldErrors,
-  idSchema,
   notesSchema,
-  timestampSchema,
+  recordFieldsSchema,
 } from '../validation/field-schemas';
 import { MAX_CITY_COUNT, STAY_TYPES, type Stay, type StayFields } from './stay';
 
@@ -31,11 +30,7 @@ const stayFieldsSchema = z
   });
 
 /** Validates a stored stay. It has no limit relative to today, so a restore never depends on the clock. */
-export const staySchema: z.ZodType<Stay> = stayFieldsSchema.safeExtend({
-  id: idSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const staySchema: z.ZodType<Stay> = stayFieldsSchema.and(recordFieldsSchema);
 
 interface ValidationOptions {
   today: CalendarDate;

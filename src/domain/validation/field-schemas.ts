@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isCountryCode } from '../countries/countries';
 import { MIN_DATE, isCalendarDate } from '../dates/calendar-date';
@@ -8,12 +8,14 @@ import { MAX_NOTES_LENGTH } from '../text/text-limits';
 export const idSchema = z.string().min(1).max(200);
 
 /** Milliseconds since the epoch. */
-export const timestampSchema = z.int().nonnegative();
+export const timestampSchema = z.number().int().safe().nonnegative();
+
+export const recordFieldsSchema = z.object({ id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema });
 
 export const countryCodeSchema = z.string().refine(isCountryCode, 'Choose a country.');
 
 export const calendarDateSchema = z
-  .string('Choose a date.')
+  .string({ message: 'Choose a date.' })
   .refine(isCalendarDate, 'Choose a date.')
   .refine((date) => date >= MIN_DATE, 'Choose a date from 1900 onwards.');
 

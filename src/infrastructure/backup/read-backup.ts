@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BackupError, decodeOrThrow } from '../../domain/backup/backup-error';
 import { type BackupRecords, MAX_RECORDS_SIZE_BYTES } from '../../domain/backup/backup-records';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BackupError, decodeOrThrow } from '../../domain/backup/backup-error';
 import { readFileBytes } from '../files/whole-file';
@@ -18,8 +18,8 @@ const INCOMPLETE_ESCAPE_PATTERN = /\\(u.{0,3})?$/;
 const headerSchema = z.object({
   format: z.literal(FORMAT_NAME),
   version: z.literal(FORMAT_VERSION),
-  salt: z.base64(),
-  iv: z.base64(),
+  salt: z.string().base64(),
+  iv: z.string().base64(),
 });
 
 /** Reads everything that is needed before asking for the passphrase. */
