@@ -28,6 +28,20 @@ test.each([
   expect(addMonths(date, monthCount)).toBe(expectedDate);
 });
 
+test('rejects month 13 on an engine whose date parser rolls it over, as that of Hermes does', () => {
+  const parseLeniently = (text) => Date.UTC(Number(text.slice(0, 4)), text.slice(5, 7) - 1, text.slice(8));
+  const NativeDate = Date;
+  const LenientDate = function (value) {
+    return new NativeDate(typeof value === 'string' ? parseLeniently(value) : value);
+  };
+  globalThis.Date = Object.assign(LenientDate, { parse: parseLeniently, UTC: NativeDate.UTC });
+
+  const isAccepted = isCalendarDate('2027-13-01');
+
+  globalThis.Date = NativeDate;
+  expect(isAccepted).toBe(false);
+});
+
 test('counts no days in a reversed range', () => {
   expect(countDays('2027-01-11', '2027-01-05')).toBe(0);
 });

@@ -22,10 +22,16 @@ export function fromDayNumber(dayNumber: number): CalendarDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** Rejects dates that `Date.parse` would roll over, such as 2027-02-30. */
+/** Checks the components itself, because `Date.parse` rolls 2027-02-30 over, and on Hermes also 2027-13-01. */
 export function isCalendarDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
-  return new Date(text).getUTCDate() === getDayOfMonth(text);
+  const month = getMonthNumber(text);
+  const day = getDayOfMonth(text);
+  return month >= 1 && month <= 12 && day >= 1 && day <= countDaysInMonth(getYear(text), month);
+}
+
+function countDaysInMonth(year: number, month: number): number {
+  return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / MS_PER_DAY;
 }
 
 /** Formats the components without validating them. `month` is 1 to 12. */
