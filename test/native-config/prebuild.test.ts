@@ -178,3 +178,7 @@ describe('iOS', () => {
     });
   });
 });
+
+test('keeps debug information out of the iOS release bundle', () => {
+  expect(readProjectFile('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=".+\.map"$/m);
+});
