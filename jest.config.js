@@ -5,10 +5,10 @@ const [untransformedPackages, ...otherPatterns] = transformIgnorePatterns;
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  // country-coder and @exodus/bytes are published as ES modules only.
+  // country-coder, @exodus/bytes and ensure-string are published as ES modules only.
   transformIgnorePatterns: [
     '/node_modules/sql.js/',
-    untransformedPackages.replace('(?!(', '(?!(@rapideditor|@exodus|'),
+    untransformedPackages.replace('(?!(', '(?!(@rapideditor|@exodus|ensure-string|'),
     ...otherPatterns,
   ],
 };

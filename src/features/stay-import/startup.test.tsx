@@ -4,7 +4,7 @@ import { renderApp } from '../../../test/render-app';
 
 const mockLoadModule = jest.fn();
 jest.mock('papaparse', () => mockLoadModule('papaparse'));
-jest.mock('isutf8', () => mockLoadModule('isutf8'));
+jest.mock('ensure-string', () => mockLoadModule('ensure-string'));
 jest.mock('@exodus/bytes/encoding-lite.js', () => mockLoadModule('@exodus/bytes'));
 
 test('opens Home without loading the table and text libraries', async () => {

@@ -1,7 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isUtf8 from 'isutf8';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
 
-/** Decodes UTF-8, UTF-16 or Windows-1252. A byte order mark overrides the encoding argument, and is removed. */
+// ensure-string uses the global TextDecoder, and the one that Expo installs reads only UTF-8.
+Object.assign(globalThis, { TextDecoder });
+
+/** Decodes UTF-8, UTF-16 or Windows-1252, and removes a byte order mark. */
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  return ensureString(bytes);
 }
