@@ -11,6 +11,8 @@ export interface PreviewOptions {
   files?: Record<string, string>;
   /** Secure storage items stored with `journal`. */
   secureItems?: Record<string, string>;
+  /** Makes the database fail to open, or report a schema version from a later release. */
+  databaseFault?: 'unreadable' | 'newer';
   notificationPermission?: NotificationPermissionStatus;
   today?: CalendarDate;
   fontScale?: number;

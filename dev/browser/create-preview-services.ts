@@ -28,6 +28,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Pr
   const fileStorage = await BrowserFileStorage.load(clock);
   if (options.journal) await replaceStoredData(options, fileStorage, clock);
 
+  if (options.databaseFault) await injectDatabaseFault(options.databaseFault);
+
   const secureItems = JSON.parse(localStorage.getItem(SECURE_ITEMS_KEY) ?? '{}') as Record<string, string>;
   const services: PreviewServices = {
     ...createFakeServices(clock),
@@ -73,6 +75,12 @@ async function replaceStoredData(
   if (journal === 'sample') await seedJournal(browserDatabaseDriver, createSampleJournal(today));
   else if (journal === 'large') await seedJournal(browserDatabaseDriver, createLargeJournal(today));
   else if (journal !== 'empty') await seedJournal(browserDatabaseDriver, journal);
+}
+
+async function injectDatabaseFault(fault: NonNullable<PreviewOptions['databaseFault']>): Promise<void> {
+  const connection = await browserDatabaseDriver.openConnection();
+  await connection.execAsync(fault === 'newer' ? 'PRAGMA user_version = 999' : 'DROP TABLE stays');
+  await connection.closeAsync();
 }
 
 function downloadFile({ uri, name }: SharedFile): void {

@@ -10,7 +10,7 @@ import { createRandomIntegerGenerator } from '../fakes/generate-stays';
 import { createTestServices, launchTestApplication } from '../node/create-test-services';
 
 export const PASSPHRASE = 'harbour lantern fig';
-export const FIXTURE_PATH = 'test/fixtures/backup-v1.json';
+const FIXTURE_PATH = 'test/fixtures/backup-v1.json';
 export const FIXTURE_PASSPHRASE = 'backup-v1-fixture';
 
 export function readFixture() {

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { type Stay, type StayDates, getEffectiveExitDate } from './stay';
 
 /** True when the only shared date is one stay's recorded exit and the other's entry. */
-export function isTravelDayShared(first: StayDates, second: StayDates): boolean {
+function isTravelDayShared(first: StayDates, second: StayDates): boolean {
   return first.exitDate === second.entryDate || second.exitDate === first.entryDate;
 }
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useFeedback } from '../overlays/feedback';
 
-export const SAVE_ERROR = {
+const SAVE_ERROR = {
   title: 'Couldn’t save',
   message: 'Nothing was changed. Check that your phone has free storage, then try again.',
 };
