@@ -17,7 +17,7 @@ function lockApp(application: Application): void {
   cancelPinConfirmation(application);
 }
 
-/** Locks the app once it has been in the background for the timeout. Returns a function that stops it. */
+/** Locks the app once it has been in the background for the timeout. Returns a function that stops and locks. */
 export function watchAppLifecycle(application: Application): () => void {
   const { appLifecycle, clock } = application.services;
   let backgroundStart: BackgroundStart | null = null;
