@@ -31,7 +31,7 @@ export function ImportReviewStep({ records, onFinish }: ImportReviewStepProps): 
     return showDialog({
       icon: 'warning',
       tone: 'danger',
-      title: 'Replace everything on this phone?',
+      title: 'Replace your whole journal?',
       message: 'Anything that isn’t in the backup will be lost. This can’t be undone.',
       actions: [{ label: 'Replace', value: true, variant: 'danger' }],
       cancelLabel: 'Keep my data',

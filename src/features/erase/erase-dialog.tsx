@@ -20,7 +20,7 @@ export function EraseDialog({ title, confirmLabel, onClose }: EraseDialogProps):
       icon="trash"
       tone="danger"
       title={title}
-      message="Every stay, document, attachment, rule and reminder on this phone goes for good, along with your PIN. Backups you saved elsewhere stay."
+      message="Every stay, document, attachment, rule and reminder in Daymark goes for good, along with your PIN. Backups you saved elsewhere stay."
       onClose={onClose}
     >
       <EraseForm confirmLabel={confirmLabel} />

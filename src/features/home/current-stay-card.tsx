@@ -64,7 +64,7 @@ function CurrentStaySummary({ stay, today }: { stay: Stay; today: CalendarDate }
   const dates = stay.exitDate === today ? 'Last day today' : formatStayDates(stay, today);
   return (
     <Touchable onPress={() => router.push(`/stay/${encodeURIComponent(stay.id)}`)} style={styles.summary}>
-      <View style={[styles.summaryText, styles.summaryColumn]}>
+      <View style={styles.summaryText}>
         <Text variant="label" color="textTertiary">
           Current stay
         </Text>
@@ -110,11 +110,11 @@ function NoStaySummary({ stays, today }: { stays: readonly Stay[]; today: Calend
   );
 }
 
-const useStyles = createStyleHook(({ fontScale }) => ({
+const useStyles = createStyleHook(() => ({
   card: { gap: spacing.md },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summaryText: { flexGrow: 1, flexShrink: 1, gap: 6 },
-  summaryColumn: { flexBasis: 146 * fontScale },
+
   country: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   countryName: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -48,7 +48,7 @@ export function LockScreen(): ReactElement {
       icon: 'key',
       tone: 'warning',
       title: 'A PIN can’t be recovered',
-      message: 'The only way back in is to erase everything on this phone. If you have a backup, import it afterwards.',
+      message: 'The only way back in is to erase everything in Daymark. If you have a backup, import it afterwards.',
       actions: [{ label: 'Erase all data', value: true, variant: 'dangerSecondary' }],
     });
     if (shouldErase) setIsEraseDialogOpen(true);

@@ -42,7 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -55,7 +55,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} color={foreground} />
+        icon && !isLargeText && <Icon name={icon} color={foreground} />
       )}
       <Text variant="bodyStrong" color={foreground} align={background && 'center'} style={styles.label}>
         {label}
@@ -104,7 +104,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  filled: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.control },
+  filled: { minHeight: 48, paddingHorizontal: 10, paddingVertical: spacing.sm, borderRadius: radius.control },
   label: { flexShrink: 1 },
   iconButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   outlined: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

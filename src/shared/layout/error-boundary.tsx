@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Button } from '../components/button';
@@ -13,6 +14,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    // An error in the first render comes before the launch has hidden the splash screen.
+    SplashScreen.hide();
   }
 
   override render(): ReactNode {

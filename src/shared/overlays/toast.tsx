@@ -9,8 +9,8 @@ import { createStyleHook } from '../theme/theme';
 import { ContentCoveredContext } from './content-covered-context';
 
 const TOAST_DURATION_MS = 2400;
-/** Keeps the toast above the tab bar. */
-const BOTTOM_OFFSET = 76;
+/** Keeps the toast above the tab bar and a footer of two buttons. */
+const BOTTOM_OFFSET = 136;
 
 interface ToastProps {
   message: string;
