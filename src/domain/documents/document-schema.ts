@@ -21,28 +21,34 @@ import {
   type TravelDocument,
 } from './document';
 
-const documentFieldsSchema = z
-  .object({
-    kind: z.enum(DOCUMENT_KINDS),
-    title: z
-      .string()
-      .min(1, 'Enter a title.')
-      .max(MAX_TITLE_LENGTH, `A title can be up to ${MAX_TITLE_LENGTH} characters.`),
-    issuingCountry: countryCodeSchema.or(z.literal('')),
-    number: z.string().max(MAX_TITLE_LENGTH, `A number can be up to ${MAX_TITLE_LENGTH} characters.`),
-    issueDate: calendarDateSchema.nullable(),
-    expiryDate: calendarDateSchema.nullable(),
-    reminderOffsetsDays: z
-      .array(z.number().int().min(0).max(MAX_REMINDER_OFFSET_DAYS))
-      .max(MAX_REMINDER_OFFSET_COUNT, `A document can have up to ${MAX_REMINDER_OFFSET_COUNT} reminders.`),
-    notes: notesSchema,
-  })
-  .refine(({ issueDate, expiryDate }) => issueDate === null || expiryDate === null || issueDate <= expiryDate, {
-    path: ['expiryDate'],
-    message: 'The expiry date is before the issue date.',
-  });
+const FIELD_SCHEMAS = {
+  kind: z.enum(DOCUMENT_KINDS),
+  title: z
+    .string()
+    .min(1, 'Enter a title.')
+    .max(MAX_TITLE_LENGTH, `A title can be up to ${MAX_TITLE_LENGTH} characters.`),
+  issuingCountry: countryCodeSchema.or(z.literal('')),
+  number: z.string().max(MAX_TITLE_LENGTH, `A number can be up to ${MAX_TITLE_LENGTH} characters.`),
+  issueDate: calendarDateSchema.nullable(),
+  expiryDate: calendarDateSchema.nullable(),
+  reminderOffsetsDays: z
+    .array(z.number().int().min(0).max(MAX_REMINDER_OFFSET_DAYS))
+    .max(MAX_REMINDER_OFFSET_COUNT, `A document can have up to ${MAX_REMINDER_OFFSET_COUNT} reminders.`),
+  notes: notesSchema,
+};
 
-export const documentSchema: z.ZodType<TravelDocument> = documentFieldsSchema.and(recordFieldsSchema);
+function isExpiryOnOrAfterIssue({ issueDate, expiryDate }: DocumentFields): boolean {
+  return issueDate === null || expiryDate === null || issueDate <= expiryDate;
+}
+
+const documentFieldsSchema = z.object(FIELD_SCHEMAS).refine(isExpiryOnOrAfterIssue, {
+  path: ['expiryDate'],
+  message: 'The expiry date is before the issue date.',
+});
+
+export const documentSchema: z.ZodType<TravelDocument> = recordFieldsSchema
+  .extend(FIELD_SCHEMAS)
+  .refine(isExpiryOnOrAfterIssue);
 
 export const attachmentSchema: z.ZodType<Attachment> = z.object({
   id: idSchema,

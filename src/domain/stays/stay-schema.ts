@@ -10,27 +10,31 @@ import {
   notesSchema,
   recordFieldsSchema,
 } from '../validation/field-schemas';
-import { MAX_CITY_COUNT, STAY_TYPES, type Stay, type StayFields } from './stay';
+import { MAX_CITY_COUNT, STAY_TYPES, type Stay, type StayDates, type StayFields } from './stay';
 
-const stayFieldsSchema = z
-  .object({
-    countryCode: countryCodeSchema,
-    cities: z
-      .array(z.string().min(1).max(MAX_TITLE_LENGTH, `A city name can be up to ${MAX_TITLE_LENGTH} characters.`))
-      .max(MAX_CITY_COUNT, `A stay can have up to ${MAX_CITY_COUNT} cities.`),
-    entryDate: calendarDateSchema,
-    exitDate: calendarDateSchema.nullable(),
-    stayType: z.enum(STAY_TYPES),
-    coveredByPermit: z.boolean(),
-    notes: notesSchema,
-  })
-  .refine((stay) => stay.exitDate === null || stay.entryDate <= stay.exitDate, {
-    path: ['exitDate'],
-    message: 'The exit date is before the entry date.',
-  });
+const FIELD_SCHEMAS = {
+  countryCode: countryCodeSchema,
+  cities: z
+    .array(z.string().min(1).max(MAX_TITLE_LENGTH, `A city name can be up to ${MAX_TITLE_LENGTH} characters.`))
+    .max(MAX_CITY_COUNT, `A stay can have up to ${MAX_CITY_COUNT} cities.`),
+  entryDate: calendarDateSchema,
+  exitDate: calendarDateSchema.nullable(),
+  stayType: z.enum(STAY_TYPES),
+  coveredByPermit: z.boolean(),
+  notes: notesSchema,
+};
+
+function isExitOnOrAfterEntry(stay: StayDates): boolean {
+  return stay.exitDate === null || stay.entryDate <= stay.exitDate;
+}
+
+const stayFieldsSchema = z.object(FIELD_SCHEMAS).refine(isExitOnOrAfterEntry, {
+  path: ['exitDate'],
+  message: 'The exit date is before the entry date.',
+});
 
 /** Validates a stored stay. It has no limit relative to today, so a restore never depends on the clock. */
-export const staySchema: z.ZodType<Stay> = stayFieldsSchema.and(recordFieldsSchema);
+export const staySchema: z.ZodType<Stay> = recordFieldsSchema.extend(FIELD_SCHEMAS).refine(isExitOnOrAfterEntry);
 
 interface ValidationOptions {
   today: CalendarDate;
