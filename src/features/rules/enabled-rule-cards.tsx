@@ -21,5 +21,7 @@ export function EnabledRuleCards(): ReactElement | null {
 }
 
 function EnabledRuleCard({ rule }: { rule: RuleInstance }): ReactElement {
-  return <RuleCard counter={useRuleCounter(rule)} onPress={() => router.push(`/rule/${rule.id}`)} />;
+  return (
+    <RuleCard counter={useRuleCounter(rule)} onPress={() => router.push(`/rule/${encodeURIComponent(rule.id)}`)} />
+  );
 }

@@ -37,7 +37,7 @@ export function EnabledRuleDetail({ rule }: { rule: RuleInstance }): ReactElemen
   return (
     <StackScreen
       title={template.getTitle(rule)}
-      action={{ label: 'Plan', onPress: () => router.push(`/planner/${rule.id}`) }}
+      action={{ label: 'Plan', onPress: () => router.push(`/planner/${encodeURIComponent(rule.id)}`) }}
     >
       {referenceDate && (
         <Notice
@@ -65,7 +65,7 @@ export function EnabledRuleDetail({ rule }: { rule: RuleInstance }): ReactElemen
             icon="edit"
             title="Edit limit"
             subtitle={template.getDescription(rule)}
-            onPress={() => router.push(`/day-limit/${rule.id}`)}
+            onPress={() => router.push(`/day-limit/${encodeURIComponent(rule.id)}`)}
           />
         )}
       </ListCard>

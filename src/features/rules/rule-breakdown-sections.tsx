@@ -27,7 +27,7 @@ export function PermitQuestion({ stay }: { stay: Stay }): ReactElement {
       icon="wallet"
       title={`Do you have a permit from ${getCountryNameInSentence(stay.countryCode)}?`}
       message={`Days under a residence permit or long-stay visa don’t count. If you have one, mark it on the stay that starts on ${formatDate(stay.entryDate)}.`}
-      actions={[{ label: 'Open the stay', onPress: () => router.push(`/stay/${stay.id}`) }]}
+      actions={[{ label: 'Open the stay', onPress: () => router.push(`/stay/${encodeURIComponent(stay.id)}`) }]}
     />
   );
 }
@@ -92,7 +92,7 @@ function StayRow({ stay, dayCount, isExcluded }: BreakdownStay): ReactElement {
         )
       }
       hasChevron={false}
-      onPress={() => router.push(`/stay/${stay.id}`)}
+      onPress={() => router.push(`/stay/${encodeURIComponent(stay.id)}`)}
     />
   );
 }

@@ -51,7 +51,7 @@ export function RuleListCard({ rule }: { rule: RuleInstance }): ReactElement {
           variant="link"
           icon="edit"
           label="Edit limit"
-          onPress={() => router.push(`/day-limit/${rule.id}`)}
+          onPress={() => router.push(`/day-limit/${encodeURIComponent(rule.id)}`)}
           style={styles.link}
         />
       )}
@@ -66,7 +66,7 @@ function CounterLink({ rule, title }: { rule: RuleInstance; title: string }): Re
   return (
     <Touchable
       aria-label={[`${title}: ${summary}`, advice, warning].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/rule/${rule.id}`)}
+      onPress={() => router.push(`/rule/${encodeURIComponent(rule.id)}`)}
       style={[styles.counter, { backgroundColor: colors[background] }]}
     >
       <View style={styles.fill}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../shared/components/icon';
 import type { IconName } from '../../shared/components/icon-symbols';
@@ -21,8 +21,10 @@ export function SettingRow({ label, value, icon, onPress }: SettingRowProps): Re
       <Text variant="bodyStrong" style={styles.label}>
         {label}
       </Text>
-      <Text color="primary">{value}</Text>
-      <Icon name={icon} color="primary" />
+      <View style={styles.value}>
+        <Text color="primary">{value}</Text>
+        <Icon name={icon} color="primary" />
+      </View>
     </Touchable>
   );
 }
@@ -37,4 +39,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   label: { flexGrow: 1 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -20,12 +20,13 @@ export function ImportStaysScreen(): ReactElement {
   const { state, restart } = stayImport;
   const [pastedText, setPastedText] = useState('');
   const scrollViewRef = useRef<ScreenScrollView>(null);
-  const readFile = useAsyncAction(async () => {
-    await stayImport.readFile();
-    // The reason for refusing a file is at the top of the screen.
-    scrollViewRef.current?.scrollTo({ y: 0 });
-  }, READ_ERROR);
-  const readSource = useAsyncAction(stayImport.readSource, READ_ERROR);
+  // The reason for a refusal is at the top of the screen.
+  const scrollToTop = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
+  const readFile = useAsyncAction(() => stayImport.readFile().then(scrollToTop), READ_ERROR);
+  const readSource = useAsyncAction(
+    (...parameters: Parameters<typeof stayImport.readSource>) => stayImport.readSource(...parameters).then(scrollToTop),
+    READ_ERROR,
+  );
 
   const isPreviewOpen = state.step === 'preview' && state.preview.plan.additions.length > 0;
   const hasCorrections = isPreviewOpen && state.preview.corrections.size > 0;

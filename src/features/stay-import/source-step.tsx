@@ -37,7 +37,6 @@ export function SourceStep({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isEmpty = pastedText.trim() === '';
   const isPasteRefused = refusal?.sourceName === PASTED_SOURCE_NAME;
-  const pasteError = isPasteRefused ? refusal.message : undefined;
 
   function submitText(): void {
     setHasSubmitted(true);
@@ -46,8 +45,12 @@ export function SourceStep({
 
   return (
     <>
-      {refusal && !isPasteRefused && (
-        <Notice tone="danger" title={`Couldn’t import ${refusal.sourceName}`} message={refusal.message} />
+      {refusal && (
+        <Notice
+          tone="danger"
+          title={`Couldn’t import ${isPasteRefused ? 'the pasted text' : refusal.sourceName}`}
+          message={refusal.message}
+        />
       )}
       <Card isFeatured style={styles.card}>
         <Text role="heading" variant="headline">
@@ -77,7 +80,7 @@ export function SourceStep({
       <TextField
         label="Or paste your stays"
         placeholder="Spreadsheet cells, or a U.S. I-94 travel history"
-        error={hasSubmitted && isEmpty ? 'Paste your stays here first.' : pasteError}
+        error={hasSubmitted && isEmpty ? 'Paste your stays here first.' : undefined}
         multiline
         autoCapitalize="none"
         autoCorrect={false}
