@@ -101,7 +101,7 @@ export function StayEditor({ initialStay, isNew }: StayEditorProps): ReactElemen
   return (
     <StackScreen
       title={isNew ? 'New stay' : 'Edit stay'}
-      action={{ label: 'Save', onPress: save.run, isDisabled: save.isRunning }}
+      action={{ label: 'Save', onPress: () => void save.run(), isDisabled: save.isRunning }}
       scrollViewRef={scrollViewRef}
     >
       <CountryField
