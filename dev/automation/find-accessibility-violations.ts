@@ -11,14 +11,12 @@ const BROWSER_ONLY_RULES = {
 /** Runs axe on the page, and describes each serious or critical finding. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
-  const violations = await page.evaluate(async (rules) => {
-    const results = await (window as unknown as { axe: typeof axe }).axe.run({
-      rules,
-      iframes: false,
-      resultTypes: ['violations'],
-    });
-    return results.violations;
-  }, BROWSER_ONLY_RULES);
+  // The callback is not async, because Babel would rewrite it to use helpers that the page lacks.
+  const { violations } = await page.evaluate(
+    (rules) =>
+      (window as unknown as { axe: typeof axe }).axe.run({ rules, iframes: false, resultTypes: ['violations'] }),
+    BROWSER_ONLY_RULES,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`));
