@@ -12,7 +12,7 @@ export interface OverlapDescription {
   fixActions: DialogAction<OverlapFix>[];
 }
 
-/** Words the overlap question, which the stay editor and Home both ask. */
+/** Describes the overlap question, which the stay editor and Home both ask. */
 export function describeOverlap(overlap: Overlap, today: CalendarDate): OverlapDescription {
   const { earlierStay, laterStays, fixes, unresolvedStayCount } = overlap;
   const [nextStay] = laterStays;

@@ -60,9 +60,9 @@ export function evaluateDaysLeftCounter(
   const protection = remainingDayCount < 0 ? null : outlook.protection;
 
   let wording: CounterWording;
-  if (remainingDayCount < 0) wording = wordOverstay(context, allStays);
-  else if (protection) wording = wordProtectedStay(context, protection.lastAllowedDate);
-  else wording = wordDaysLeft(context);
+  if (remainingDayCount < 0) wording = buildOverstayWording(context, allStays);
+  else if (protection) wording = buildProtectedStayWording(context, protection.lastAllowedDate);
+  else wording = buildDaysLeftWording(context);
 
   return {
     ...wording,
@@ -82,7 +82,7 @@ function getStatusLabel(status: RuleStatus, remainingDayCount: number, hasPlanne
   return status === 'green' && hasPlannedOverstay ? 'OK for now' : STATUS_LABELS[status];
 }
 
-function wordDaysLeft(context: CounterContext): CounterWording {
+function buildDaysLeftWording(context: CounterContext): CounterWording {
   const { count, presence, today } = context;
   const { remainingDayCount, lastAllowedDate } = count;
   const summary = formatDaysLeft(remainingDayCount);
@@ -91,7 +91,7 @@ function wordDaysLeft(context: CounterContext): CounterWording {
       ? { value: formatNumber(remainingDayCount), suffix: `${pluralize(remainingDayCount, 'day')} left` }
       : { value: summary };
   if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
-    return { summary, headline, ...wordReturn(context) };
+    return { summary, headline, ...buildReturnWording(context) };
   }
 
   const stayUntil = `stay until ${formatShortDate(lastAllowedDate, today)}`;
@@ -111,10 +111,10 @@ function wordDaysLeft(context: CounterContext): CounterWording {
   return { summary, headline, advice: `${lowercaseFirst(entry)}, ${stayUntil}`, facts };
 }
 
-function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
+function buildProtectedStayWording(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
   const { count, presence, today } = context;
   if (lastAllowedDate === null || !allowsEntry(context, lastAllowedDate)) {
-    return { summary: NO_SPARE_DAYS, headline: { value: NO_SPARE_DAYS }, ...wordReturn(context) };
+    return { summary: NO_SPARE_DAYS, headline: { value: NO_SPARE_DAYS }, ...buildReturnWording(context) };
   }
   const year = getYear(lastAllowedDate);
   const prefix = describeDeadline(presence, context);
@@ -133,14 +133,14 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
 }
 
 /** `allStays` includes those before the window, where the overstay may have begun. */
-function wordOverstay(context: CounterContext, allStays: readonly Stay[]): CounterWording {
+function buildOverstayWording(context: CounterContext, allStays: readonly Stay[]): CounterWording {
   const { count, limit, today, referenceDate } = context;
   const overDayCount = -count.remainingDayCount;
   const overstayDate =
     findOverstays(limit, allStays, referenceDate).findLast(({ startDate }) => startDate <= referenceDate)?.startDate ??
     referenceDate;
   const since = `since ${formatShortDate(overstayDate, today)}`;
-  const { advice, facts } = wordReturn(context);
+  const { advice, facts } = buildReturnWording(context);
   return {
     summary: `Over by ${formatCount(overDayCount, 'day')}, ${since}`,
     advice,
@@ -162,8 +162,8 @@ function allowsEntry(
   return !limit.countsMidnights && count.remainingDayCount > 0;
 }
 
-/** Words the earliest dates on which a new stay breaks neither the limit nor a planned stay. */
-function wordReturn(context: CounterContext): Pick<CounterWording, 'advice' | 'facts'> {
+/** Describes the earliest dates on which a new stay breaks neither the limit nor a planned stay. */
+function buildReturnWording(context: CounterContext): Pick<CounterWording, 'advice' | 'facts'> {
   const { count, limit, stays, presence, today, referenceDate } = context;
   if (context.period.kind === 'per_visit') {
     return { advice: null, facts: [{ label: 'Days in this visit', value: formatNumber(count.usedDayCount) }] };

@@ -54,10 +54,10 @@ export function evaluateUsPresenceCounter(
   const protection = result.isMet ? null : outlook?.protection;
 
   let wording: CounterWording;
-  if (result.metDate) wording = wordMet(context, result.metDate, soFar.isMet);
-  else if (hasYearEnded) wording = wordEndedYear(context);
-  else if (protection) wording = wordProtectedStay(context, protection.lastAllowedDate);
-  else wording = wordDaysLeft(context);
+  if (result.metDate) wording = buildMetWording(context, result.metDate, soFar.isMet);
+  else if (hasYearEnded) wording = buildEndedYearWording(context);
+  else if (protection) wording = buildProtectedStayWording(context, protection.lastAllowedDate);
+  else wording = buildDaysLeftWording(context);
 
   const notes: string[] = [];
   if (result.weightedTotal !== soFar.weightedTotal) {
@@ -86,7 +86,7 @@ function getYearFact({ taxYear, result }: CounterContext): CounterFact {
   return { label: `Days in ${taxYear}`, value: formatNumber(result.currentYearDayCount) };
 }
 
-function wordMet(context: CounterContext, metDate: CalendarDate, isMetSoFar: boolean): CounterWording {
+function buildMetWording(context: CounterContext, metDate: CalendarDate, isMetSoFar: boolean): CounterWording {
   return {
     statusLabel: isMetSoFar ? 'Met' : 'Met with plans',
     summary: `Met for ${context.taxYear}${isMetSoFar ? '' : ' with planned days'}`,
@@ -95,7 +95,7 @@ function wordMet(context: CounterContext, metDate: CalendarDate, isMetSoFar: boo
   };
 }
 
-function wordEndedYear(context: CounterContext): CounterWording {
+function buildEndedYearWording(context: CounterContext): CounterWording {
   return {
     statusLabel: 'Not met',
     summary: `Not met for ${context.taxYear}`,
@@ -104,7 +104,7 @@ function wordEndedYear(context: CounterContext): CounterWording {
   };
 }
 
-function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
+function buildProtectedStayWording(context: CounterContext, lastAllowedDate: CalendarDate | null): CounterWording {
   const deadline = describeDeadline(context.presence, context);
   const deadlineFact = lastAllowedDate
     ? { label: deadline, value: formatDate(lastAllowedDate) }
@@ -117,7 +117,7 @@ function wordProtectedStay(context: CounterContext, lastAllowedDate: CalendarDat
   };
 }
 
-function wordDaysLeft(context: CounterContext): CounterWording {
+function buildDaysLeftWording(context: CounterContext): CounterWording {
   const { result, presence, taxYear, today } = context;
   const { limitDate, remainingDayCount } = result;
   const condition = presence === 'inside' ? 'If you stay' : describeEntry(presence, context);
