@@ -4,12 +4,9 @@ import { isBackupDue } from '../../domain/backup/backup-due';
 import type { CalendarDate } from '../../domain/dates/calendar-date';
 import { type Application, useApplication } from '../application';
 import { useJournal } from '../journal-store';
+import { toLocalDate } from '../local-date';
 import { useToday } from '../today-store';
 import { updateSettings } from '../update-settings';
-
-export function toLocalDate({ services }: Application, timestamp: number): CalendarDate {
-  return services.clock.getTimeZone().toWallClockTime(timestamp).date;
-}
 
 export function useLastExportDate(): CalendarDate | null {
   const application = useApplication();

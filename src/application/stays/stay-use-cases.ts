@@ -3,6 +3,7 @@ import { type Overlap, type OverlapFix, findUnreviewedOverlap } from '../../doma
 import type { Stay, StayFields } from '../../domain/stays/stay';
 import type { Application } from '../application';
 import { commitUserEdit } from '../journal-store';
+import { toLocalDate } from '../local-date';
 
 export interface OverlapResolution {
   earlierStay: Stay;
@@ -47,13 +48,13 @@ export function deleteStay(application: Application, stayId: string): Promise<vo
 
 /** Finds a planned stay that has begun while another is still ongoing, and that the user has not saved since. */
 export function findPendingOverlap(
-  { services }: Application,
+  application: Application,
   sortedStays: readonly Stay[],
   today: CalendarDate,
 ): Overlap | null {
   return findUnreviewedOverlap(sortedStays, today, (stay) => {
     // No time zone is a full day behind UTC, so the slow conversion is needed only for a save close to the entry date.
     if (stay.updatedAt >= Date.parse(stay.entryDate) + MS_PER_DAY) return false;
-    return services.clock.getTimeZone().toWallClockTime(stay.updatedAt).date < stay.entryDate;
+    return toLocalDate(application, stay.updatedAt) < stay.entryDate;
   });
 }

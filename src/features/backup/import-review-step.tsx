@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/application';
 import type { BackupResult } from '../../application/backup/backup-result';
-import { toLocalDate } from '../../application/backup/backup-status';
 import { restoreBackup } from '../../application/backup/import-backup';
 import { useJournal } from '../../application/journal-store';
+import { toLocalDate } from '../../application/local-date';
 import { type BackupRecords, countRecords, hasRecords } from '../../domain/backup/backup-records';
 import { formatDate } from '../../domain/dates/format-date';
 import { Button } from '../../shared/components/button';

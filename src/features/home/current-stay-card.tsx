@@ -16,6 +16,7 @@ import { Flag } from '../../shared/components/flag';
 import { Stamp } from '../../shared/components/stamp';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { getStayRoute } from '../../shared/layout/stay-route';
 import { spacing } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { EndStayButton } from './end-stay-button';
@@ -63,7 +64,7 @@ function CurrentStaySummary({ stay, today }: { stay: Stay; today: CalendarDate }
   const dayNumber = countDays(stay.entryDate, today);
   const dates = stay.exitDate === today ? 'Last day today' : formatStayDates(stay, today);
   return (
-    <Touchable onPress={() => router.push(`/stay/${encodeURIComponent(stay.id)}`)} style={styles.summary}>
+    <Touchable onPress={() => router.push(getStayRoute(stay.id))} style={styles.summary}>
       <View style={styles.summaryText}>
         <Text variant="label" color="textTertiary">
           Current stay

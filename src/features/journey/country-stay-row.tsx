@@ -9,6 +9,7 @@ import { type Stay, isPlannedStay } from '../../domain/stays/stay';
 import { Badge } from '../../shared/components/badge';
 import { ListRow } from '../../shared/components/list-row';
 import { Text } from '../../shared/components/text';
+import { getStayRoute } from '../../shared/layout/stay-route';
 
 interface CountryStayRowProps {
   stay: Stay;
@@ -31,7 +32,7 @@ export function CountryStayRow({ stay, period, today }: CountryStayRowProps): Re
         )
       }
       hasChevron={false}
-      onPress={() => router.navigate({ pathname: '/stay/[id]', params: { id: stay.id } })}
+      onPress={() => router.navigate(getStayRoute(stay.id))}
     />
   );
 }

@@ -11,6 +11,7 @@ import { ListCard } from '../../shared/components/card';
 import { Flag } from '../../shared/components/flag';
 import { ListRow } from '../../shared/components/list-row';
 import { Section } from '../../shared/components/section';
+import { getStayRoute } from '../../shared/layout/stay-route';
 
 const MAX_ROW_COUNT = 6;
 
@@ -31,7 +32,7 @@ export function MonthStays({ monthStartDate, stays, today }: MonthStaysProps): R
             leading={<Flag countryCode={stay.countryCode} />}
             title={getCountryName(stay.countryCode)}
             subtitle={formatStaySummary(stay, today)}
-            onPress={() => router.push({ pathname: '/stay/[id]', params: { id: stay.id } })}
+            onPress={() => router.push(getStayRoute(stay.id))}
           />
         ))}
         {stays.length > MAX_ROW_COUNT && (

@@ -10,6 +10,7 @@ import { Badge } from '../../shared/components/badge';
 import { Flag } from '../../shared/components/flag';
 import { ListRow } from '../../shared/components/list-row';
 import { Text } from '../../shared/components/text';
+import { getStayRoute } from '../../shared/layout/stay-route';
 import type { ColorRole } from '../../shared/theme/colors';
 import { spacing } from '../../shared/theme/metrics';
 import { usePassportProblem } from './use-passport-problem';
@@ -40,7 +41,7 @@ export function PlannedStayRow({ plannedStay }: { plannedStay: PlannedStay }): R
         subtitle={formatStaySummary(stay, today)}
         trailing={status && <Badge {...STATUS_BADGES[status]} />}
         hasChevron={status === null}
-        onPress={() => router.push({ pathname: '/stay/[id]', params: { id: stay.id } })}
+        onPress={() => router.push(getStayRoute(stay.id))}
       />
       {(notes.length > 0 || passportProblem) && (
         <View style={styles.notes}>

@@ -16,6 +16,7 @@ import { ListRow } from '../../shared/components/list-row';
 import { Notice } from '../../shared/components/notice';
 import { Section } from '../../shared/components/section';
 import { Text } from '../../shared/components/text';
+import { getStayRoute } from '../../shared/layout/stay-route';
 import { DayGrid } from './day-grid';
 import { PagedListCard } from './paged-list-card';
 import { WeightedYears } from './weighted-years';
@@ -27,7 +28,7 @@ export function PermitQuestion({ stay }: { stay: Stay }): ReactElement {
       icon="wallet"
       title={`Do you have a permit from ${getCountryNameInSentence(stay.countryCode)}?`}
       message={`Days under a residence permit or long-stay visa don’t count. If you have one, mark it on the stay that starts on ${formatDate(stay.entryDate)}.`}
-      actions={[{ label: 'Open the stay', onPress: () => router.push(`/stay/${encodeURIComponent(stay.id)}`) }]}
+      actions={[{ label: 'Open the stay', onPress: () => router.push(getStayRoute(stay.id)) }]}
     />
   );
 }
@@ -92,7 +93,7 @@ function StayRow({ stay, dayCount, isExcluded }: BreakdownStay): ReactElement {
         )
       }
       hasChevron={false}
-      onPress={() => router.push(`/stay/${encodeURIComponent(stay.id)}`)}
+      onPress={() => router.push(getStayRoute(stay.id))}
     />
   );
 }

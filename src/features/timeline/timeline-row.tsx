@@ -13,6 +13,7 @@ import { Badge } from '../../shared/components/badge';
 import { Flag } from '../../shared/components/flag';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { getStayRoute } from '../../shared/layout/stay-route';
 import type { Tone } from '../../shared/theme/colors';
 import { spacing } from '../../shared/theme/metrics';
 import { createStyleHook, useTheme } from '../../shared/theme/theme';
@@ -37,7 +38,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
   const details = [formatStayDates(stay, today, startDate), stay.cities.join(', ')].filter(Boolean).join(' · ');
   const duration = describeDuration(props);
   return (
-    <Touchable onPress={() => router.push(`/stay/${encodeURIComponent(stay.id)}`)} style={styles.row}>
+    <Touchable onPress={() => router.push(getStayRoute(stay.id))} style={styles.row}>
       {!isLargeText && (
         <Text aria-hidden variant="numeric" color="textTertiary" align="right" numberOfLines={1} style={styles.date}>
           {formatDayMonth(stay.entryDate < startDate ? startDate : stay.entryDate)}
