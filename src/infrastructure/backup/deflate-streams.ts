@@ -8,8 +8,8 @@ import type { ByteStream, CodecContext } from './codec-context';
 const SLICE_BYTE_COUNT = 8 * 1024;
 /** `Inflate` copies an incomplete stored block on every call, so a block spans few slices. */
 const STORED_BLOCK_BYTE_COUNT = 2 * SLICE_BYTE_COUNT;
-/** Twice the largest stored block. `Inflate` would buffer data after the final block without limit. */
-const MAX_INPUT_WITHOUT_OUTPUT_BYTE_COUNT = 128 * 1024;
+/** The largest stored block, with a margin. `Inflate` would buffer data after the final block without limit. */
+const MAX_INPUT_WITHOUT_OUTPUT_BYTE_COUNT = 80 * 1024;
 
 /** Yields one raw DEFLATE stream: `compressedInput` at level 6, a sync flush, and `storedInput` at level 0. */
 export async function* deflateStreams(

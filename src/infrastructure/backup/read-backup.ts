@@ -36,7 +36,8 @@ export async function readBackup(
 ): Promise<BackupRecords> {
   const { salt, iv } = await readEnvelopeHeader(context, file);
   const decryptor = context.cryptography.createDecryptor(await getKey(salt), iv);
-  const lineReader = createLineReader(inflateStream(context, decryptStream(decryptor, readCiphertext(context, file))));
+  const plaintext = inflateStream(context, decryptStream(decryptor, readCiphertext(context, file)));
+  const lineReader = createLineReader(assertJsonObjectStart(plaintext));
   try {
     const records = await validateBackupRecords(await readRecordsJson(context, lineReader), context.checkpoint);
     onRecords?.(records);
@@ -51,6 +52,18 @@ export async function readBackup(
     return records;
   } finally {
     await lineReader.close();
+  }
+}
+
+/** Bytes decrypted with a wrong key can still inflate, so the first one is checked before more is read. */
+async function* assertJsonObjectStart(plaintext: ByteStream): ByteStream {
+  let isFirstChunk = true;
+  for await (const bytes of plaintext) {
+    if (isFirstChunk && !/[{\s]/.test(String.fromCharCode(bytes[0] ?? 0))) {
+      throw new BackupError('undecryptable', 'plaintext must start with "{"');
+    }
+    isFirstChunk = false;
+    yield bytes;
   }
 }
 
